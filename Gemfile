@@ -1,0 +1,19 @@
+source 'https://rubygems.org'
+
+# You may use http://rbenv.org/ or https://rvm.io/ to install and use this version
+ruby ">= 2.6.10"
+
+# The Xcode project uses synchronized folders, which older versions of these two gems cannot read.
+gem 'cocoapods', '>= 1.16.2'
+gem 'xcodeproj', '>= 1.27.0'
+
+# The excluded versions break CocoaPods.
+gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
+gem 'concurrent-ruby', '< 1.3.4'
+
+# Ruby 3.4.0 has removed some libraries from the standard library.
+gem 'bigdecimal'
+gem 'logger'
+gem 'benchmark'
+gem 'mutex_m'
+gem 'nkf'
