@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+import type { Account } from '../accounts/accountSchema';
+import type { Tables } from '../tables/tables';
+import type { TimeFormat } from '../time/formatTime';
+
+export type ScheduledAlert = {
+  /** Stable across schedules. It begins with the id of the alert's account. */
+  id: string;
+  fireAt: number;
+  title: string;
+  body: string;
+  /** A time-sensitive alert is delivered during a system Focus. */
+  isTimeSensitive: boolean;
+};
+
+/** Everything that the alert schedule depends on, apart from the time. */
+export type AlertState = {
+  tables: Tables;
+  /** The accounts that get alerts. */
+  accounts: readonly Account[];
+  timeFormat: TimeFormat;
+  t: TFunction;
+};
+
+/** Returns `title`, with the name of `account` if there are several accounts. */
+export function addAccountName(
+  title: string,
+  account: Account,
+  { accounts, t }: AlertState,
+): string {
+  return accounts.length > 1
+    ? t('alerts.titleWithAccount', { title, account: account.name })
+    : title;
+}

@@ -1,0 +1,63 @@
+import type { z } from 'zod';
+import { accountSchema } from '../accounts/accountSchema';
+import {
+  deviceSettingsSchema,
+  settingsSchema,
+} from '../settings/settingsSchema';
+import { usageWindowSchema } from '../usageWindow/usageWindowSchema';
+import type { Row } from './rowSchema';
+
+/** The row schema of each table. Tables are written in this order, parents first. */
+export const TABLE_SCHEMAS = {
+  accounts: accountSchema,
+  usageWindows: usageWindowSchema,
+  settings: settingsSchema,
+  deviceSettings: deviceSettingsSchema,
+};
+
+export type TableName = keyof typeof TABLE_SCHEMAS;
+
+export type RowOf<Name extends TableName> = z.infer<
+  (typeof TABLE_SCHEMAS)[Name]
+>;
+
+/** Rows by id, tombstones included. */
+export type Table<TableRow extends Row> = Readonly<Record<string, TableRow>>;
+
+export type Tables = { [Name in TableName]: Table<RowOf<Name>> };
+
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
+
+export const EMPTY_TABLES = Object.fromEntries(
+  TABLE_NAMES.map(name => [name, {}]),
+) as Tables;
+
+export function createTable<TableRow extends Row>(
+  rows: readonly TableRow[],
+): Table<TableRow> {
+  return Object.fromEntries(rows.map(row => [row.id, row]));
+}
+
+// A table is immutable, so its live rows are computed once per table object.
+const liveRowsByTable = new WeakMap<Table<Row>, readonly Row[]>();
+
+/** Returns the rows of `table` that are not deleted. The same table gives the same array. */
+export function getLiveRows<TableRow extends Row>(
+  table: Table<TableRow>,
+): readonly TableRow[] {
+  let liveRows = liveRowsByTable.get(table);
+  if (liveRows === undefined) {
+    liveRows = Object.values(table).filter(row => row.deletedAt === null);
+    liveRowsByTable.set(table, liveRows);
+  }
+  return liveRows as readonly TableRow[];
+}
+
+/** Returns the row `id` of `table`, or null if it is absent or deleted. */
+export function getLiveRow<TableRow extends Row>(
+  table: Table<TableRow>,
+  id: string,
+): TableRow | null {
+  const row: TableRow | undefined = table[id];
+  return row?.deletedAt === null ? row : null;
+}

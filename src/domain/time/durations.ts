@@ -1,0 +1,10 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_MS = 7 * DAY_MS;
+
+/** Returns the seconds from `now` to `end`, rounded up and never negative. */
+export function getRemainingSeconds(end: number, now: number): number {
+  return Math.max(0, Math.ceil((end - now) / SECOND_MS));
+}

@@ -1,0 +1,19 @@
+export const alerts = {
+  titleWithAccount: '{{account}} · {{title}}',
+  headsUp: {
+    title: '15 minutes to go',
+    body: 'Your window resets at {{time}}.',
+  },
+  reset: { title: 'The bat is awake', body: 'Your window has reset.' },
+  test: {
+    title: 'Test alert',
+    body: 'This is how Batnap wakes you at a reset.',
+    scheduled: 'Test alert in {{seconds}} seconds',
+    denied: 'Notifications are off for Batnap',
+    failed: 'Couldn’t send the test alert. Try again.',
+  },
+  denied: {
+    message: 'Notifications are off, so Batnap can’t wake you.',
+    action: 'Open Settings',
+  },
+} as const;

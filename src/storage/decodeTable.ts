@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import {
+  TABLE_SCHEMAS,
+  type RowOf,
+  type TableName,
+} from '../domain/tables/tables';
+
+export const TABLE_VERSION = 1;
+
+const envelopeSchema = z.object({
+  version: z.int().min(1),
+  rows: z.unknown().optional(),
+});
+
+export type DecodedTable<Name extends TableName> =
+  | { status: 'valid' | 'corrupt'; rows: RowOf<Name>[] }
+  | { status: 'newer_version' };
+
+/** Validates the stored `text` of the table `name`. A corrupt table keeps its valid rows. */
+export function decodeTable<Name extends TableName>(
+  name: Name,
+  text: string,
+): DecodedTable<Name> {
+  const envelope = envelopeSchema.safeParse(parseJson(text)).data;
+  if (envelope !== undefined && envelope.version > TABLE_VERSION) {
+    return { status: 'newer_version' };
+  }
+  if (!Array.isArray(envelope?.rows)) {
+    return { status: 'corrupt', rows: [] };
+  }
+  const rows = envelope.rows
+    .map(row => TABLE_SCHEMAS[name].safeParse(row).data)
+    .filter(row => row !== undefined) as RowOf<Name>[];
+  return {
+    status: rows.length === envelope.rows.length ? 'valid' : 'corrupt',
+    rows,
+  };
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,46 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { startAlertListeners } from './alerts/alertListeners';
+import { startEnvironmentListeners } from './environment/environmentListeners';
+import { rootReducer } from './rootReducer';
+import { startStorageListeners } from './storage/storageListeners';
+import type { AppDispatch, ListenerContext, RootState } from './storeTypes';
+import { startWindowListeners } from './usageWindow/windowListeners';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Creates the store and starts its listeners, which run with or without a rendered app. */
+export function createAppStore(services: Services): AppStore {
+  const listenerMiddleware = createListenerMiddleware({
+    onError: error =>
+      services.logger.logError('A store listener failed', error),
+  });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      // The two checks walk every row on every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listenerMiddleware.middleware),
+  });
+  const context: ListenerContext = {
+    dispatch: store.dispatch,
+    getState: store.getState,
+    services,
+    startListening: listenerMiddleware.startListening.withTypes<
+      RootState,
+      AppDispatch
+    >(),
+  };
+  startEnvironmentListeners(context);
+  startStorageListeners(context);
+  startWindowListeners(context);
+  startAlertListeners(context);
+  return store;
+}

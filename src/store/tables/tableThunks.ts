@@ -1,0 +1,39 @@
+import {
+  invertEdits,
+  type Edit,
+  type EditContext,
+} from '../../domain/tables/edits';
+import type { Services } from '../../services/Services';
+import type { AppThunk } from '../storeTypes';
+import { toastDismissed, toastShown } from '../ui/uiSlice';
+import { editsCommitted } from './tablesReducer';
+
+export function getEditContext({ clock, createId }: Services): EditContext {
+  return { now: clock.getNow(), createId };
+}
+
+export function commitEdits(edits: readonly Edit[]): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(editsCommitted({ edits, now: clock.getNow() }));
+  };
+}
+
+/** Commits `edits` and shows `message` in a toast whose Undo commits their inverse. */
+export function commitUndoableEdits(
+  edits: readonly Edit[],
+  message: string,
+): AppThunk {
+  return (dispatch, getState) => {
+    const undoEdits = invertEdits(getState().tables, edits);
+    dispatch(commitEdits(edits));
+    dispatch(toastShown({ message, undoEdits }));
+  };
+}
+
+export function undoToastEdits(): AppThunk {
+  return (dispatch, getState) => {
+    const undoEdits = getState().ui.toast?.undoEdits ?? [];
+    dispatch(toastDismissed());
+    dispatch(commitEdits(undoEdits));
+  };
+}
