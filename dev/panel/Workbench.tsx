@@ -1,0 +1,58 @@
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { SCENARIOS } from '../scenarios/scenarios';
+import { AlertsPanel } from './AlertsPanel';
+import { ClockPanel } from './ClockPanel';
+import { PanelSection, Select } from './controls';
+import { DevicePanel } from './DevicePanel';
+import './panel.css';
+
+const PANELS = [ClockPanel, DevicePanel, AlertsPanel];
+const REFRESH_INTERVAL_MS = 250;
+
+/** Returns the address of the app alone, and removes `scenario` from this page's so a reload keeps the data. */
+function consumeFrameUrl(): string {
+  const parameters = new URLSearchParams(location.search);
+  const frameUrl = `?${parameters}&panel=off`;
+  parameters.delete('scenario');
+  history.replaceState(null, '', `?${parameters}`);
+  return frameUrl;
+}
+
+function openScenario(name: string): void {
+  const parameters = new URLSearchParams(location.search);
+  parameters.set('scenario', name);
+  location.search = parameters.toString();
+}
+
+/** The app in a phone frame, beside the controls of its fakes. */
+export function Workbench() {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [frameUrl] = useState(consumeFrameUrl);
+  const [, refresh] = useReducer((count: number) => count + 1, 0);
+  const preview = frameRef.current?.contentWindow?.preview;
+
+  useEffect(() => {
+    const intervalId = setInterval(refresh, REFRESH_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  return (
+    <main className="workbench">
+      <div className="phone">
+        <iframe ref={frameRef} title="Batnap" src={frameUrl} />
+      </div>
+      <div className="panel" onChange={refresh}>
+        <PanelSection title="Scenario">
+          <Select
+            label="Replace the data with"
+            value=""
+            options={['', ...Object.keys(SCENARIOS)]}
+            onChange={openScenario}
+          />
+        </PanelSection>
+        {preview &&
+          PANELS.map((Panel, index) => <Panel key={index} preview={preview} />)}
+      </div>
+    </main>
+  );
+}

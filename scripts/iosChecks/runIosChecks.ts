@@ -1,0 +1,109 @@
+// Runs every check of the iOS build that needs no Xcode. Arguments select checks by name.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { codegenConfig } from '../../package.json';
+import { findForbiddenSources } from './checkBundle';
+import { findMissingSelectors } from './checkNativeAdapters';
+import { createSwiftParser, findSwiftSyntaxErrors } from './checkSwiftSyntax';
+import {
+  findDanglingReferences,
+  findSourcesWithoutTarget,
+} from './checkXcodeProject';
+import { listIosPaths, readXcodeObjects } from './xcodeProject';
+
+const OUTPUT_DIRECTORY = 'build/ios';
+const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
+
+const iosPaths = listIosPaths();
+
+function runReactNative(...parameters: string[]): void {
+  execFileSync('npx', ['react-native', ...parameters, '--platform', 'ios'], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+function readIosFile(iosPath: string): string {
+  return readFileSync(`ios/${iosPath}`, 'utf8');
+}
+
+function checkBundle(): string[] {
+  runReactNative(
+    'bundle',
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    BUNDLE_PATH,
+    '--sourcemap-output',
+    `${BUNDLE_PATH}.map`,
+  );
+  execFileSync(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    `${OUTPUT_DIRECTORY}/main.hbc`,
+    BUNDLE_PATH,
+  ]);
+  return findForbiddenSources(
+    JSON.parse(readFileSync(`${BUNDLE_PATH}.map`, 'utf8')).sources,
+    process.cwd(),
+  );
+}
+
+function checkAdapters(): string[] {
+  const { name, ios } = codegenConfig;
+  runReactNative('codegen', '--outputPath', OUTPUT_DIRECTORY);
+  const specHeader = readFileSync(
+    `${OUTPUT_DIRECTORY}/build/generated/ios/ReactCodegen/${name}/${name}.h`,
+    'utf8',
+  );
+  return findMissingSelectors(
+    specHeader,
+    iosPaths.filter(iosPath => iosPath.endsWith('.mm')).map(readIosFile),
+    ios.modulesProvider,
+  );
+}
+
+async function checkSwift(): Promise<string[]> {
+  const parser = await createSwiftParser();
+  return iosPaths
+    .filter(iosPath => iosPath.endsWith('.swift'))
+    .flatMap(iosPath =>
+      findSwiftSyntaxErrors(parser, iosPath, readIosFile(iosPath)),
+    );
+}
+
+function checkProject(): string[] {
+  const objects = readXcodeObjects();
+  return [
+    ...findDanglingReferences(objects, iosPaths),
+    ...findSourcesWithoutTarget(objects, iosPaths),
+  ];
+}
+
+const CHECKS: Record<string, () => string[] | Promise<string[]>> = {
+  project: checkProject,
+  swift: checkSwift,
+  adapters: checkAdapters,
+  bundle: checkBundle,
+};
+
+async function runIosChecks(names: string[]): Promise<void> {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const name of names.length > 0 ? names : Object.keys(CHECKS)) {
+    const problems = await CHECKS[name]();
+    console.log(`${problems.length === 0 ? 'PASS' : 'FAIL'} ${name}`);
+    for (const problem of problems) {
+      console.error(`  ${problem}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+runIosChecks(process.argv.slice(2));
