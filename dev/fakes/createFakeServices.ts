@@ -2,10 +2,21 @@ import { version } from '../../package.json';
 import type { Services } from '../../src/services/Services';
 import { createRepo } from '../../src/storage/createRepo';
 import { createEmitter } from './createEmitter';
+import { createFakeAlarmScheduler } from './createFakeAlarmScheduler';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeBilling } from './createFakeBilling';
+import { createFakeCalendar } from './createFakeCalendar';
+import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeClock } from './createFakeClock';
+import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
+import { createFakeLinkSource } from './createFakeLinkSource';
+import { createFakeLiveActivities } from './createFakeLiveActivities';
+import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeNoisePlayer } from './createFakeNoisePlayer';
 import { createFakeNotifier } from './createFakeNotifier';
+import { createFakeSyncStore } from './createFakeSyncStore';
+import { createFakeWidgetPublisher } from './createFakeWidgetPublisher';
 import type { FakeHost } from './FakeHost';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -25,7 +36,18 @@ export function createFakeServices(host: FakeHost) {
     openSystemSettings: async (): Promise<void> => {},
     repo: createRepo(keyValueStore, clock.getNow),
     setSystemTheme: (): void => {},
+    shareText: async (_text: string): Promise<void> => {},
     tiltSensor: createEmitter<number>(),
+    alarmScheduler: createFakeAlarmScheduler(host, clock),
+    billing: createFakeBilling(host, clock),
+    calendar: createFakeCalendar(host, clock),
+    clipboard: createFakeClipboard(),
+    keychain: createFakeKeychain(host),
+    linkSource: createFakeLinkSource(host, clock),
+    liveActivities: createFakeLiveActivities(host, clock),
+    noisePlayer: createFakeNoisePlayer(host, clock),
+    syncStore: createFakeSyncStore(host, clock),
+    widgetPublisher: createFakeWidgetPublisher(host, clock),
   } satisfies Services;
-  return { ...services, keyValueStore };
+  return { ...services, keyValueStore, network: createFakeNetwork(host) };
 }

@@ -1,7 +1,7 @@
 import { Checkbox, PanelSection, type PanelProps } from './controls';
 
 export function DevicePanel({ preview: { services } }: PanelProps) {
-  const { appLifecycle, keyValueStore, tiltSensor } = services;
+  const { appLifecycle, keyValueStore, network, tiltSensor } = services;
   return (
     <PanelSection title="Device">
       <Checkbox
@@ -15,6 +15,11 @@ export function DevicePanel({ preview: { services } }: PanelProps) {
         onChange={isWriteFailing =>
           Object.assign(keyValueStore.faults, { isWriteFailing })
         }
+      />
+      <Checkbox
+        label="Offline"
+        isChecked={network.get().isOffline}
+        onChange={isOffline => network.update({ isOffline })}
       />
       <label>
         Tilt

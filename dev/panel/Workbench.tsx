@@ -1,12 +1,32 @@
-import { useEffect, useReducer, useRef, useState } from 'react';
+import {
+  useEffect,
+  useReducer,
+  useRef,
+  useState,
+  type ComponentType,
+} from 'react';
 import { SCENARIOS } from '../scenarios/scenarios';
 import { AlertsPanel } from './AlertsPanel';
+import { BillingPanel } from './BillingPanel';
 import { ClockPanel } from './ClockPanel';
-import { PanelSection, Select } from './controls';
+import { CompanionPanel } from './CompanionPanel';
+import { PanelSection, Select, type PanelProps } from './controls';
 import { DevicePanel } from './DevicePanel';
+import { FocusPanel } from './FocusPanel';
+import { GlancePanel } from './GlancePanel';
+import { SyncPanel } from './SyncPanel';
 import './panel.css';
 
-const PANELS = [ClockPanel, DevicePanel, AlertsPanel];
+const PANELS: ComponentType<PanelProps>[] = [
+  ClockPanel,
+  DevicePanel,
+  AlertsPanel,
+  BillingPanel,
+  FocusPanel,
+  SyncPanel,
+  CompanionPanel,
+  GlancePanel,
+];
 const REFRESH_INTERVAL_MS = 250;
 
 /** Returns the address of the app alone, and removes `scenario` from this page's so a reload keeps the data. */

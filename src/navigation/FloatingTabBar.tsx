@@ -8,7 +8,8 @@ import { SpringPressable } from '../components/SpringPressable';
 import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import { useServices } from '../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { tabSelected, type TabName } from '../store/ui/uiSlice';
+import { openTab } from '../store/ui/openTab';
+import type { TabName } from '../store/ui/uiSlice';
 import type { Colors } from '../theme/colors';
 import {
   FLOATING_SHADOW,
@@ -34,7 +35,7 @@ export function FloatingTabBar({ navigation }: BottomTabBarProps) {
 
   function handlePress(name: TabName): void {
     haptics.play('selection');
-    dispatch(tabSelected(name));
+    dispatch(openTab(name));
   }
 
   return (

@@ -1,15 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { Logger } from '../services/Logger';
 import type { Services } from '../services/Services';
 import { createRepo } from '../storage/createRepo';
 import { createSystemTiltSensor } from './createSystemTiltSensor';
 import NativeDeviceSettings from './specs/NativeDeviceSettings';
+import { systemAlarmScheduler } from './systemAlarmScheduler';
 import { systemAppLifecycle } from './systemAppLifecycle';
+import { systemBilling } from './systemBilling';
+import { systemCalendar } from './systemCalendar';
+import { systemClipboard } from './systemClipboard';
 import { systemClock } from './systemClock';
 import { systemHaptics } from './systemHaptics';
+import { systemKeychain } from './systemKeychain';
+import { systemLinkSource } from './systemLinkSource';
+import { systemLiveActivities } from './systemLiveActivities';
+import { systemNoisePlayer } from './systemNoisePlayer';
 import { systemNotifier } from './systemNotifier';
+import { systemSyncStore } from './systemSyncStore';
+import { systemWidgetPublisher } from './systemWidgetPublisher';
 
 export function createPlatformServices(): Services {
   const logger: Logger = {
@@ -27,6 +37,19 @@ export function createPlatformServices(): Services {
     repo: createRepo(AsyncStorage, systemClock.getNow),
     setSystemTheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    shareText: async message => {
+      await Share.share({ message });
+    },
     tiltSensor: createSystemTiltSensor(logger),
+    alarmScheduler: systemAlarmScheduler,
+    billing: systemBilling,
+    calendar: systemCalendar,
+    clipboard: systemClipboard,
+    keychain: systemKeychain,
+    linkSource: systemLinkSource,
+    liveActivities: systemLiveActivities,
+    noisePlayer: systemNoisePlayer,
+    syncStore: systemSyncStore,
+    widgetPublisher: systemWidgetPublisher,
   };
 }

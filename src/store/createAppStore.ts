@@ -5,10 +5,17 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
 import { startAlertListeners } from './alerts/alertListeners';
+import { startAnalyticsListeners } from './analytics/analyticsListeners';
 import { startEnvironmentListeners } from './environment/environmentListeners';
+import { startFocusListeners } from './focus/focusListeners';
+import { startGlanceListeners } from './glance/glanceListeners';
+import { startPairingListeners } from './pairing/pairingListeners';
+import { startProListeners } from './pro/proListeners';
+import { startQueueListeners } from './queue/queueListeners';
 import { rootReducer } from './rootReducer';
 import { startStorageListeners } from './storage/storageListeners';
 import type { AppDispatch, ListenerContext, RootState } from './storeTypes';
+import { startSyncListeners } from './sync/syncListeners';
 import { startWindowListeners } from './usageWindow/windowListeners';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -42,5 +49,12 @@ export function createAppStore(services: Services): AppStore {
   startStorageListeners(context);
   startWindowListeners(context);
   startAlertListeners(context);
+  startProListeners(context);
+  startQueueListeners(context);
+  startFocusListeners(context);
+  startAnalyticsListeners(context);
+  startGlanceListeners(context);
+  startSyncListeners(context);
+  startPairingListeners(context);
   return store;
 }

@@ -24,7 +24,9 @@ export function isDerivedStateOutdated(
   previousState: RootState,
 ): boolean {
   const hasChanged =
-    state.tables !== previousState.tables || clockChanged.match(action);
+    state.tables !== previousState.tables ||
+    state.pro.isPro !== previousState.pro.isPro ||
+    clockChanged.match(action);
   return (
     isAppActivation(action, state) ||
     (state.storage.status === 'ready' && hasChanged)

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import Svg, { G } from 'react-native-svg';
-import type { FaceId } from '../../domain/settings/settingsSchema';
+import type { FaceId } from '../../domain/settings/faceIds';
 import type { BatPose } from '../../domain/usageWindow/windowState';
 import { BatFigure, type BatPartProps } from './BatFigure';
 import {

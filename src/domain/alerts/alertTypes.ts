@@ -11,6 +11,10 @@ export type ScheduledAlert = {
   body: string;
   /** A time-sensitive alert is delivered during a system Focus. */
   isTimeSensitive: boolean;
+  /** The batnap:// link that a tap on the alert opens. */
+  link?: string;
+  /** Adds a Start button to the alert. */
+  hasStartAction?: boolean;
 };
 
 /** Everything that the alert schedule depends on, apart from the time. */
@@ -18,6 +22,7 @@ export type AlertState = {
   tables: Tables;
   /** The accounts that get alerts. */
   accounts: readonly Account[];
+  isPro: boolean;
   timeFormat: TimeFormat;
   t: TFunction;
 };

@@ -1,4 +1,6 @@
 import type { AlertState, ScheduledAlert } from './alertTypes';
+import { buildBurnAlerts } from './burnAlerts';
+import { buildFocusAlerts } from './focusAlerts';
 import { buildWindowAlerts } from './windowAlerts';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -9,9 +11,15 @@ export function buildAlertSchedule(
   state: AlertState,
   now: number,
 ): ScheduledAlert[] {
-  return state.accounts
-    .flatMap(account => buildWindowAlerts(state, account))
-    .filter(alert => alert.fireAt > now)
-    .sort((a, b) => a.fireAt - b.fireAt)
+  const limitAlerts = state.accounts.flatMap(account => [
+    ...buildWindowAlerts(state, account),
+    ...buildBurnAlerts(state, account),
+  ]);
+  return [limitAlerts, buildFocusAlerts(state, now)]
+    .flatMap(alerts =>
+      alerts
+        .filter(alert => alert.fireAt > now)
+        .sort((a, b) => a.fireAt - b.fireAt),
+    )
     .slice(0, MAX_PENDING_ALERT_COUNT);
 }

@@ -31,6 +31,12 @@ export function ensureSettingsRows(tables: Tables): Edit[] {
   ].filter(edit => tables[edit.table][SETTINGS_ID] === undefined);
 }
 
+export function ensureDeviceId(tables: Tables, createId: () => string): Edit[] {
+  return getDeviceSettings(tables).deviceId === ''
+    ? [updateDeviceSettings({ deviceId: createId() })]
+    : [];
+}
+
 export function updateSettings(fields: Partial<RowFields<Settings>>): Edit {
   return updateRow('settings', SETTINGS_ID, fields);
 }

@@ -1,18 +1,44 @@
 import type { z } from 'zod';
 import { accountSchema } from '../accounts/accountSchema';
+import { burnSampleSchema } from '../burn/burnSampleSchema';
+import { costArchiveSchema } from '../cost/costArchiveSchema';
+import { modelPriceSchema } from '../cost/modelPriceSchema';
+import { modelUsageSchema } from '../cost/modelUsageSchema';
+import { focusChainSchema } from '../focus/focusChainSchema';
+import { focusSessionSchema } from '../focus/focusSessionSchema';
+import { focusTotalsSchema } from '../focus/focusTotalsSchema';
+import { desktopReportSchema } from '../pairing/desktopReportSchema';
+import { queueDraftSchema } from '../queue/queueDraftSchema';
+import { queueItemSchema } from '../queue/queueItemSchema';
+import { resetPlanSchema } from '../resetPlan/resetPlanSchema';
 import {
   deviceSettingsSchema,
   settingsSchema,
 } from '../settings/settingsSchema';
+import { syncStateSchema } from '../sync/syncStateSchema';
 import { usageWindowSchema } from '../usageWindow/usageWindowSchema';
+import { weeklyLimitSchema } from '../weeklyLimit/weeklyLimitSchema';
 import type { Row } from './rowSchema';
 
 /** The row schema of each table. Tables are written in this order, parents first. */
 export const TABLE_SCHEMAS = {
   accounts: accountSchema,
   usageWindows: usageWindowSchema,
+  weeklyLimits: weeklyLimitSchema,
+  burnSamples: burnSampleSchema,
+  costArchives: costArchiveSchema,
+  modelUsage: modelUsageSchema,
+  modelPrices: modelPriceSchema,
+  resetPlans: resetPlanSchema,
+  queueItems: queueItemSchema,
+  queueDrafts: queueDraftSchema,
+  focusTotals: focusTotalsSchema,
+  focusSessions: focusSessionSchema,
+  focusChains: focusChainSchema,
+  desktopReports: desktopReportSchema,
   settings: settingsSchema,
   deviceSettings: deviceSettingsSchema,
+  syncState: syncStateSchema,
 };
 
 export type TableName = keyof typeof TABLE_SCHEMAS;

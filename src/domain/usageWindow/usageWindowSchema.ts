@@ -20,6 +20,10 @@ export const usageWindowSchema = rowSchema.extend({
   sessionPct: pctSchema.nullable(),
   pctSource: sourceSchema.nullable(),
   pctReadAt: instantSchema.nullable(),
+  /** True if `sessionPct` is scaled from token cost instead of reported. It is shown with "~". */
+  isPctEstimated: z.boolean().optional(),
+  /** Percent per hour over the whole window. It is stored before the window's samples are pruned. */
+  finalRate: z.number().min(0).nullable().optional(),
 });
 
 export type UsageWindow = z.infer<typeof usageWindowSchema>;

@@ -7,7 +7,13 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
-  tabs: { Home: 'Home', Settings: 'Settings' },
+  tabs: {
+    Home: 'Home',
+    Queue: 'Queue',
+    Focus: 'Focus',
+    Analytics: 'Analytics',
+    Settings: 'Settings',
+  },
   duration: {
     daysHours: '{{days}}d {{hours}}h',
     hours: '{{hours}}h',

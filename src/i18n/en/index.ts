@@ -1,7 +1,35 @@
+import { accounts } from './accounts';
 import { alerts } from './alerts';
+import { analytics } from './analytics';
 import { common } from './common';
+import { faces } from './faces';
+import { focus } from './focus';
+import { glance } from './glance';
 import { home } from './home';
+import { pairing } from './pairing';
+import { paste } from './paste';
+import { pro } from './pro';
+import { queue } from './queue';
 import { settings } from './settings';
+import { sync } from './sync';
 import { usageWindow } from './usageWindow';
+import { week } from './week';
 
-export const en = { alerts, common, home, settings, usageWindow };
+export const en = {
+  accounts,
+  alerts,
+  analytics,
+  common,
+  faces,
+  focus,
+  glance,
+  home,
+  pairing,
+  paste,
+  pro,
+  queue,
+  settings,
+  sync,
+  usageWindow,
+  week,
+};

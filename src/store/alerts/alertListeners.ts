@@ -9,6 +9,7 @@ import {
   selectTimeFormat,
 } from '../environment/environmentSlice';
 import { isDerivedStateOutdated } from '../listenerPredicates';
+import { selectIsPro } from '../pro/proSlice';
 import type { ListenerContext, RootState } from '../storeTypes';
 import { permissionRead } from './alertsSlice';
 
@@ -17,6 +18,7 @@ function selectAlertSchedule(state: RootState, now: number): ScheduledAlert[] {
     {
       tables: state.tables,
       accounts: selectUnlockedAccounts(state),
+      isPro: selectIsPro(state),
       timeFormat: selectTimeFormat(state),
       t,
     },

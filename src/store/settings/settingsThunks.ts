@@ -1,8 +1,18 @@
-import { updateDeviceSettings } from '../../domain/settings/settings';
-import type { DeviceSettings } from '../../domain/settings/settingsSchema';
+import {
+  updateDeviceSettings,
+  updateSettings,
+} from '../../domain/settings/settings';
+import type {
+  DeviceSettings,
+  Settings,
+} from '../../domain/settings/settingsSchema';
 import type { RowFields } from '../../domain/tables/rowSchema';
 import type { AppThunk } from '../storeTypes';
 import { commitEdits } from '../tables/tableThunks';
+
+export function changeSettings(fields: Partial<RowFields<Settings>>): AppThunk {
+  return commitEdits([updateSettings(fields)]);
+}
 
 export function changeDeviceSettings(
   fields: Partial<RowFields<DeviceSettings>>,

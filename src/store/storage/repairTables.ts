@@ -1,5 +1,8 @@
 import { ensureDefaultAccount } from '../../domain/accounts/accounts';
-import { ensureSettingsRows } from '../../domain/settings/settings';
+import {
+  ensureDeviceId,
+  ensureSettingsRows,
+} from '../../domain/settings/settings';
 import { deleteOrphanRows } from '../../domain/tables/orphanRows';
 import { t } from '../../i18n/i18n';
 import type { AppThunk } from '../storeTypes';
@@ -12,6 +15,7 @@ export function repairTables(): AppThunk {
     dispatch(
       commitEdits([
         ...ensureSettingsRows(tables),
+        ...ensureDeviceId(tables, services.createId),
         ...ensureDefaultAccount(
           tables.accounts,
           t('common.defaultAccountName'),

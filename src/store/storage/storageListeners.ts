@@ -9,6 +9,7 @@ import {
   foregroundEntered,
   selectIsForeground,
 } from '../environment/environmentSlice';
+import { readCachedEntitlement } from '../pro/readCachedEntitlement';
 import type { ListenerContext } from '../storeTypes';
 import { tablesLoaded } from '../tables/tablesReducer';
 import { repairTables } from './repairTables';
@@ -40,7 +41,10 @@ export function startStorageListeners({
   }
 
   async function loadStoredTables(): Promise<void> {
-    const result = await loadTables(repo);
+    const [result] = await Promise.all([
+      loadTables(repo),
+      dispatch(readCachedEntitlement()),
+    ]);
     if (result.status !== 'loaded') {
       dispatch(loadFailed(result.status));
       if (result.status === 'unreadable') {

@@ -8,7 +8,7 @@ export type Toast = ToastContent & { key: number };
 
 export type OpenSheet = { key: number; request: SheetRequest };
 
-export type TabName = 'Home' | 'Settings';
+export type TabName = 'Home' | 'Queue' | 'Focus' | 'Analytics' | 'Settings';
 
 type UiState = {
   tab: TabName;

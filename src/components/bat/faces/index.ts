@@ -1,4 +1,4 @@
-import type { FaceId } from '../../../domain/settings/settingsSchema';
+import type { FaceId } from '../../../domain/settings/faceIds';
 import type { BatFace } from '../batFace';
 import { classic } from './classic';
 

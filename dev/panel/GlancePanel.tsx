@@ -1,0 +1,3 @@
+export function GlancePanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Scenario } from './applyScenario';
+
+export const ANALYTICS_SCENARIOS: Record<string, Scenario> = {};

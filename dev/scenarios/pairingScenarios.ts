@@ -1,0 +1,3 @@
+import type { Scenario } from './applyScenario';
+
+export const PAIRING_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,3 @@
+import type { Scenario } from './applyScenario';
+
+export const WEEK_SCENARIOS: Record<string, Scenario> = {};

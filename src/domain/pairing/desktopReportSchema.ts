@@ -1,0 +1,3 @@
+import { rowSchema } from '../tables/rowSchema';
+
+export const desktopReportSchema = rowSchema;

@@ -1,0 +1,33 @@
+import { WEEK_MS } from '../time/durations';
+import type { WeeklyLimit } from './weeklyLimitSchema';
+
+export type WeekStatus = {
+  pct: number | null;
+  resetsAt: number | null;
+  /** True once the stored reset has passed and `resetsAt` is extrapolated from it. */
+  isResetEstimated: boolean;
+};
+
+/** Returns the week at `now`. At the reset the percent becomes unknown and the reset advances by whole weeks. */
+export function getWeekStatus(
+  { pct, resetsAt }: WeeklyLimit,
+  now: number,
+): WeekStatus {
+  if (resetsAt === null || now < resetsAt) {
+    return { pct, resetsAt, isResetEstimated: false };
+  }
+  const weekCount = Math.floor((now - resetsAt) / WEEK_MS) + 1;
+  return {
+    pct: null,
+    resetsAt: resetsAt + weekCount * WEEK_MS,
+    isResetEstimated: true,
+  };
+}
+
+/** Returns true if the weekly limit is used up at `now`. */
+export function isWeekExhausted(
+  weeklyLimit: WeeklyLimit | null,
+  now: number,
+): boolean {
+  return weeklyLimit !== null && getWeekStatus(weeklyLimit, now).pct === 100;
+}

@@ -1,0 +1,3 @@
+import type { AlarmScheduler } from '../services/AlarmScheduler';
+
+export const systemAlarmScheduler: AlarmScheduler = {};

@@ -1,0 +1,3 @@
+import type { Calendar } from '../services/Calendar';
+
+export const systemCalendar: Calendar = {};

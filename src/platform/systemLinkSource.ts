@@ -1,0 +1,3 @@
+import type { LinkSource } from '../services/LinkSource';
+
+export const systemLinkSource: LinkSource = {};

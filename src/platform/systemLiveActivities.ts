@@ -1,0 +1,3 @@
+import type { LiveActivities } from '../services/LiveActivities';
+
+export const systemLiveActivities: LiveActivities = {};

@@ -1,0 +1,3 @@
+import type { NoisePlayer } from '../services/NoisePlayer';
+
+export const systemNoisePlayer: NoisePlayer = {};

@@ -1,0 +1,3 @@
+import type { SyncStore } from '../services/SyncStore';
+
+export const systemSyncStore: SyncStore = {};

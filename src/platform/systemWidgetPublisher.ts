@@ -1,0 +1,3 @@
+import type { WidgetPublisher } from '../services/WidgetPublisher';
+
+export const systemWidgetPublisher: WidgetPublisher = {};

@@ -1,0 +1,3 @@
+export function AccountSwitcherSheet() {
+  return null;
+}

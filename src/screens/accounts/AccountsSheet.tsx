@@ -1,0 +1,3 @@
+export function AccountsSheet() {
+  return null;
+}

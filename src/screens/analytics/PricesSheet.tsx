@@ -1,0 +1,3 @@
+export function PricesSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FacesSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusSettingsSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusStatsSheet() {
+  return null;
+}

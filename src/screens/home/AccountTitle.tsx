@@ -1,0 +1,3 @@
+export function AccountTitle() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KickoffCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WakeAlarmChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanResetSheet() {
+  return null;
+}

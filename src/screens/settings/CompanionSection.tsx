@@ -1,0 +1,3 @@
+export function CompanionSection() {
+  return null;
+}

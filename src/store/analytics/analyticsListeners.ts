@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../storeTypes';
+
+export function startAnalyticsListeners(_context: ListenerContext): void {}

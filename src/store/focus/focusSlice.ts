@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const focusReducer = createSlice({
+  name: 'focus',
+  initialState: {},
+  reducers: {},
+}).reducer;

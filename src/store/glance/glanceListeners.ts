@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../storeTypes';
+
+export function startGlanceListeners(_context: ListenerContext): void {}

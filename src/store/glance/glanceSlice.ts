@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const glanceReducer = createSlice({
+  name: 'glance',
+  initialState: {},
+  reducers: {},
+}).reducer;

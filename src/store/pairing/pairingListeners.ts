@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../storeTypes';
+
+export function startPairingListeners(_context: ListenerContext): void {}

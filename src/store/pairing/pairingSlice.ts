@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pairingReducer = createSlice({
+  name: 'pairing',
+  initialState: {},
+  reducers: {},
+}).reducer;

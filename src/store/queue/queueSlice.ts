@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const queueReducer = createSlice({
+  name: 'queue',
+  initialState: {},
+  reducers: {},
+}).reducer;
