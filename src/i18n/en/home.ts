@@ -5,7 +5,8 @@ export const home = {
 
   idle: {
     title: 'No window running',
-    description: 'Tap Start with your first message.',
+    description:
+      'Tap Start with your first message, or paste your usage for exact numbers.',
   },
   reset: {
     title: 'Window reset',
@@ -22,4 +23,7 @@ export const home = {
     desktop: 'From Mac {{age}}',
   },
   start: 'Start',
+  pasteUsage: 'Paste usage',
+  queueWithCount: 'Queue · {{count}}',
+  faces: 'Faces',
 } as const;

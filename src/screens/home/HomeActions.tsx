@@ -1,17 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useAppDispatch } from '../../hooks/useStore';
+import { getQueuedItems } from '../../domain/queue/queuedItems';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../store/storeTypes';
+import { openTab } from '../../store/ui/openTab';
+import { sheetOpened } from '../../store/ui/uiSlice';
 import { openStartSheet } from '../../store/usageWindow/windowThunks';
+import { ActionTile } from './ActionTile';
 
-export function HomeActions({ isWindowRunning }: { isWindowRunning: boolean }) {
+const selectQueuedCount = createSelector(
+  [(state: RootState) => state.tables.queueItems],
+  queueItems => getQueuedItems(queueItems).length,
+);
+
+/** Start is the primary button if `isStartPrimary`, and otherwise one of the tiles. */
+export function HomeActions({ isStartPrimary }: { isStartPrimary: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isLargeText } = useResponsiveLayout();
+  const queuedCount = useAppSelector(selectQueuedCount);
+  const startProps = {
+    label: t('home.start'),
+    onPress: () => dispatch(openStartSheet()),
+  };
   return (
-    <Button
-      label={t('home.start')}
-      icon={isWindowRunning ? 'play-outline' : 'play'}
-      variant={isWindowRunning ? 'secondary' : 'primary'}
-      onPress={() => dispatch(openStartSheet())}
-    />
+    <>
+      {isStartPrimary && <Button icon="play" {...startProps} />}
+      <View style={[styles.tiles, !isLargeText && styles.horizontal]}>
+        {!isStartPrimary && <ActionTile icon="play-outline" {...startProps} />}
+        <ActionTile
+          icon="clipboard-outline"
+          label={t('home.pasteUsage')}
+          onPress={() => dispatch(sheetOpened({ name: 'pasteUsage' }))}
+        />
+        <ActionTile
+          icon="list-outline"
+          label={
+            queuedCount === 0
+              ? t('common.tabs.Queue')
+              : t('home.queueWithCount', { count: queuedCount })
+          }
+          onPress={() => dispatch(openTab('Queue'))}
+        />
+        <ActionTile
+          icon="timer-outline"
+          label={t('common.tabs.Focus')}
+          onPress={() => dispatch(openTab('Focus'))}
+        />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { gap: 7 },
+  horizontal: { flexDirection: 'row' },
+});

@@ -12,8 +12,11 @@ import {
   selectRunningWindow,
   selectWindowState,
 } from '../../store/usageWindow/windowSelectors';
+import { AccountTitle } from './AccountTitle';
 import { BatStage } from './BatStage';
+import { FocusChainCard } from './FocusChainCard';
 import { HomeActions } from './HomeActions';
+import { KickoffCard } from './KickoffCard';
 import { UsageCard } from './UsageCard';
 import { WindowHeadline } from './WindowHeadline';
 
@@ -28,8 +31,15 @@ export function HomeScreen() {
 
   return (
     <Screen
-      title={t('common.appName')}
+      title={<AccountTitle />}
       maxWidth={TWO_COLUMN_MAX_WIDTH}
+      leftButton={
+        <CircleButton
+          icon="color-palette-outline"
+          label={t('home.faces')}
+          onPress={() => dispatch(sheetOpened({ name: 'faces' }))}
+        />
+      }
       rightButton={
         runningWindow && (
           <CircleButton
@@ -48,7 +58,9 @@ export function HomeScreen() {
         </View>
         <View style={[styles.details, isWide && styles.column]}>
           {runningWindow && <UsageCard usageWindow={runningWindow} />}
-          <HomeActions isWindowRunning={runningWindow !== null} />
+          {runningWindow === null && <KickoffCard />}
+          <HomeActions isStartPrimary={runningWindow === null} />
+          <FocusChainCard />
         </View>
       </View>
     </Screen>

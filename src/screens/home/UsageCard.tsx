@@ -7,15 +7,19 @@ import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
 import { useAppSelector } from '../../hooks/useStore';
 import { useNow } from '../../hooks/useTimedSelector';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
+import { useBurnVerdict } from './useBurnVerdict';
 
 export function UsageCard({ usageWindow }: { usageWindow: UsageWindow }) {
   const { t } = useTranslation();
   const now = useNow();
   const timeFormat = useAppSelector(selectTimeFormat);
+  const burnVerdict = useBurnVerdict();
   const { sessionPct, pctSource, pctReadAt, start } = usageWindow;
   const status = {
-    normal: t('home.startedAt', { time: formatClockTime(start, timeFormat) }),
-    warning: t('home.almostUsedUp'),
+    normal:
+      burnVerdict ??
+      t('home.startedAt', { time: formatClockTime(start, timeFormat) }),
+    warning: burnVerdict ?? t('home.almostUsedUp'),
     exhausted: t('home.limitReached'),
   }[getUsageLevel(sessionPct)];
   const origin =

@@ -10,6 +10,7 @@ import {
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { selectLatestWindow } from '../../store/usageWindow/windowSelectors';
+import { WakeAlarmChip } from './WakeAlarmChip';
 
 export function WindowHeadline({ windowState }: { windowState: WindowState }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function WindowHeadline({ windowState }: { windowState: WindowState }) {
         })}
         <AppText isBold>{formatClockTime(usageWindow.end, timeFormat)}</AppText>
       </AppText>
+      <WakeAlarmChip />
     </View>
   );
 }
