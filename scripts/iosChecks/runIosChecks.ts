@@ -1,14 +1,16 @@
 // Runs every check of the iOS build that needs no Xcode. Arguments select checks by name.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
-import { codegenConfig } from '../../package.json';
+import { codegenConfig, version } from '../../package.json';
 import { findForbiddenSources } from './checkBundle';
 import { findMissingSelectors } from './checkNativeAdapters';
 import { createSwiftParser, findSwiftSyntaxErrors } from './checkSwiftSyntax';
+import { findTargetProblems } from './checkTargets';
 import {
   findDanglingReferences,
   findSourcesWithoutTarget,
 } from './checkXcodeProject';
+import { readTargets } from './readTargets';
 import { listIosPaths, readXcodeObjects } from './xcodeProject';
 
 const OUTPUT_DIRECTORY = 'build/ios';
@@ -84,6 +86,7 @@ function checkProject(): string[] {
   return [
     ...findDanglingReferences(objects, iosPaths),
     ...findSourcesWithoutTarget(objects, iosPaths),
+    ...findTargetProblems(readTargets(objects, iosPaths), version),
   ];
 }
 
