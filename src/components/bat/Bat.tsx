@@ -10,7 +10,7 @@ import Animated, {
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useServices } from '../../hooks/useServices';
 import { AnimatedBatPart, BatSceneContext } from './AnimatedBatPart';
-import { BatFigure } from './BatFigure';
+import { BatFigure, type Bounds } from './BatFigure';
 import { BAT_HEIGHT, BAT_WIDTH } from './batJoints';
 import { BAT_FACES } from './faces';
 import { StillBat, type BatProps } from './StillBat';
@@ -18,6 +18,7 @@ import { useBatAnimation } from './useBatAnimation';
 
 const POSES = ['asleep', 'stirring', 'awake'] as const;
 const CROSS_FADE_TIMING = { duration: 400, reduceMotion: ReduceMotion.Never };
+const PARTICLE_BOUNDS: Bounds = [60, 70, 200, 160];
 const POKE_ACTIONS = [{ name: 'activate' }];
 
 /** The live mascot. With Reduce Motion it cross-fades between still poses. */
@@ -52,6 +53,14 @@ function AnimatedBat(props: BatProps) {
         }}
       >
         <BatFigure face={face} Part={AnimatedBatPart} />
+        {face.particles?.map(({ joint, shapes }) => (
+          <AnimatedBatPart
+            key={joint}
+            joint={joint}
+            bounds={PARTICLE_BOUNDS}
+            shapes={shapes}
+          />
+        ))}
       </BatSceneContext>
     </PokeTarget>
   );

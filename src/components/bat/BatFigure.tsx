@@ -10,8 +10,8 @@ import {
   Head,
   LetterZ,
   Mirrored,
-  OpenEye,
   Perch,
+  RoundEye,
   SmilingMouth,
   SpreadWing,
   UprightBody,
@@ -37,6 +37,7 @@ export type BatPartProps = {
 
 const WING_BOUNDS: Bounds = [0, 98, 140, 120];
 const FOLDED_WING_BOUNDS: Bounds = [104, 142, 84, 114];
+const CAPE_BOUNDS: Bounds = [86, 128, 72, 52];
 const EAR_BOUNDS: Bounds = [72, 2, 82, 108];
 const EYE_BOUNDS: Bounds = [114, 98, 40, 36];
 const MOUTH_BOUNDS: Bounds = [140, 132, 40, 28];
@@ -51,7 +52,7 @@ type BatFigureProps = { face: BatFace; Part: ComponentType<BatPartProps> };
 
 /** The one tree of parts behind every face and pose. `Part` decides how a joint is drawn: still or animated. */
 export function BatFigure({ face, Part }: BatFigureProps) {
-  const { palette, HeadAccessory } = face;
+  const { palette, cape, neckwear, OpenEye = RoundEye } = face;
   return (
     <>
       <Part joint="perch" bounds={[90, 6, 140, 12]} shapes={<Perch />} />
@@ -71,61 +72,78 @@ export function BatFigure({ face, Part }: BatFigureProps) {
           <Part
             joint="leftWing"
             bounds={WING_BOUNDS}
-            shapes={<SpreadWing palette={palette} />}
+            shapes={<SpreadWing face={face} />}
           />
           <Part
             joint="rightWing"
             bounds={mirrorBounds(WING_BOUNDS)}
             shapes={
               <Mirrored>
-                <SpreadWing palette={palette} />
+                <SpreadWing face={face} />
               </Mirrored>
             }
           />
+          {cape && (
+            <>
+              <Part joint="leftCape" bounds={CAPE_BOUNDS} shapes={cape} />
+              <Part
+                joint="rightCape"
+                bounds={mirrorBounds(CAPE_BOUNDS)}
+                shapes={<Mirrored>{cape}</Mirrored>}
+              />
+            </>
+          )}
           <Part
             joint="uprightBody"
             bounds={[120, 142, 80, 104]}
-            shapes={<UprightBody palette={palette} />}
+            shapes={<UprightBody face={face} />}
           />
           <Part
             joint="hangingBody"
             bounds={[106, 142, 108, 136]}
-            shapes={<HangingBody palette={palette} />}
+            shapes={<HangingBody face={face} />}
           >
             <Part
               joint="leftFoldedWing"
               bounds={FOLDED_WING_BOUNDS}
-              shapes={<FoldedWing palette={palette} fill={palette.wingBone} />}
+              shapes={<FoldedWing face={face} fill={palette.wingBone} />}
             />
             <Part
               joint="rightFoldedWing"
               bounds={mirrorBounds(FOLDED_WING_BOUNDS)}
               shapes={
                 <Mirrored>
-                  <FoldedWing palette={palette} fill={palette.wing} />
+                  <FoldedWing face={face} fill={palette.wing} />
                 </Mirrored>
               }
             />
           </Part>
+          {neckwear && (
+            <Part
+              joint="neckwear"
+              bounds={[114, 150, 92, 34]}
+              shapes={neckwear}
+            />
+          )}
           <Part joint="head">
             <Part
               joint="leftEar"
               bounds={EAR_BOUNDS}
-              shapes={<Ear palette={palette} />}
+              shapes={<Ear face={face} />}
             />
             <Part
               joint="rightEar"
               bounds={mirrorBounds(EAR_BOUNDS)}
               shapes={
                 <Mirrored>
-                  <Ear palette={palette} />
+                  <Ear face={face} />
                 </Mirrored>
               }
             />
             <Part
               joint="face"
               bounds={HEAD_BOUNDS}
-              shapes={<Head palette={palette} />}
+              shapes={<Head face={face} />}
             />
             <Part
               joint="leftClosedEye"
@@ -150,22 +168,22 @@ export function BatFigure({ face, Part }: BatFigureProps) {
             <Part
               joint="closedMouth"
               bounds={MOUTH_BOUNDS}
-              shapes={<ClosedMouth palette={palette} />}
+              shapes={<ClosedMouth face={face} />}
             />
             <Part
               joint="yawningMouth"
               bounds={MOUTH_BOUNDS}
-              shapes={<YawningMouth palette={palette} />}
+              shapes={<YawningMouth face={face} />}
             />
             <Part
               joint="smilingMouth"
               bounds={MOUTH_BOUNDS}
-              shapes={<SmilingMouth palette={palette} />}
+              shapes={<SmilingMouth face={face} />}
             />
             <Part
               joint="accessory"
               bounds={[96, 24, 128, 136]}
-              shapes={<HeadAccessory palette={palette} />}
+              shapes={face.headAccessory}
             />
           </Part>
         </Part>

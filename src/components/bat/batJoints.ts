@@ -13,6 +13,9 @@ export const JOINT_PIVOTS = {
   figure: [160, 140],
   leftWing: [134, 176],
   rightWing: [186, 176],
+  leftCape: [150, 172],
+  rightCape: [170, 172],
+  neckwear: [160, 170],
   uprightBody: [160, 160],
   hangingBody: [160, 250],
   leftFoldedWing: [114, 150],
@@ -29,6 +32,8 @@ export const JOINT_PIVOTS = {
   yawningMouth: [160, 140],
   smilingMouth: [160, 140],
   accessory: [160, 72],
+  innerParticles: [160, 150],
+  outerParticles: [160, 150],
 } as const;
 
 export type BatJointName = keyof typeof JOINT_PIVOTS;

@@ -1,14 +1,20 @@
 import type { PropsWithChildren } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
-import type { BatPalette } from './batFace';
+import type { BatFace, EyeProps } from './batFace';
 import { BAT_WIDTH } from './batJoints';
 
-type ShapeProps = { palette: BatPalette };
+type ShapeProps = { face: BatFace };
 
 const HIGHLIGHT_COLOR = '#ffffff';
 const TONGUE_COLOR = '#f2758f';
 const SCENERY_COLOR = '#9ca3af';
-const ROUND_LINE = {
+export const POINTED_EAR = {
+  outer: 'M108 104C88 82 84 46 92 20C94 15 98 15 102 18C126 34 144 54 150 74Z',
+  inner: 'M113 90C101 76 97 54 101 34C118 46 131 60 137 76Z',
+};
+const SHORT_FANGS = 'M149.5 140.5l3 6.5l3-6.5zM164.5 140.5l3 6.5l3-6.5z';
+
+export const ROUND_LINE = {
   fill: 'none',
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
@@ -19,7 +25,7 @@ export function Mirrored({ children }: PropsWithChildren) {
   return <G transform={`translate(${BAT_WIDTH} 0) scale(-1 1)`}>{children}</G>;
 }
 
-function BothSides({ children }: PropsWithChildren) {
+export function BothSides({ children }: PropsWithChildren) {
   return (
     <>
       {children}
@@ -59,7 +65,7 @@ export function LetterZ({
   );
 }
 
-export function SpreadWing({ palette }: ShapeProps) {
+export function SpreadWing({ face: { palette, wingPattern } }: ShapeProps) {
   return (
     <>
       <Path
@@ -82,11 +88,15 @@ export function SpreadWing({ palette }: ShapeProps) {
         stroke={palette.wingBone}
         strokeWidth={6}
       />
+      {wingPattern}
     </>
   );
 }
 
-export function FoldedWing({ palette, fill }: ShapeProps & { fill: string }) {
+export function FoldedWing({
+  face: { palette, foldedWingPattern },
+  fill,
+}: ShapeProps & { fill: string }) {
   return (
     <>
       <Path
@@ -100,11 +110,12 @@ export function FoldedWing({ palette, fill }: ShapeProps & { fill: string }) {
         strokeWidth={2.4}
         opacity={0.7}
       />
+      {foldedWingPattern}
     </>
   );
 }
 
-export function UprightBody({ palette }: ShapeProps) {
+export function UprightBody({ face: { palette } }: ShapeProps) {
   return (
     <>
       <BothSides>
@@ -116,12 +127,18 @@ export function UprightBody({ palette }: ShapeProps) {
         />
       </BothSides>
       <Ellipse cx={160} cy={186} rx={36} ry={41} fill={palette.body} />
-      <Ellipse cx={160} cy={194} rx={22} ry={26} fill={palette.muzzle} />
+      <Ellipse
+        cx={160}
+        cy={194}
+        rx={22}
+        ry={26}
+        fill={palette.belly ?? palette.muzzle}
+      />
     </>
   );
 }
 
-export function HangingBody({ palette }: ShapeProps) {
+export function HangingBody({ face: { palette } }: ShapeProps) {
   return (
     <>
       <BothSides>
@@ -136,34 +153,42 @@ export function HangingBody({ palette }: ShapeProps) {
         d="M114 146C104 190 128 252 160 252S216 190 206 146Z"
         fill={palette.body}
       />
-      <Ellipse cx={160} cy={186} rx={24} ry={34} fill={palette.muzzle} />
+      <Ellipse
+        cx={160}
+        cy={186}
+        rx={24}
+        ry={34}
+        fill={palette.belly ?? palette.muzzle}
+      />
     </>
   );
 }
 
-export function Ear({ palette }: ShapeProps) {
+export function Ear({
+  face: { palette, ear = POINTED_EAR, earPattern },
+}: ShapeProps) {
   return (
     <>
       <Path
-        d="M108 104C88 82 84 46 92 20C94 15 98 15 102 18C126 34 144 54 150 74Z"
+        d={ear.outer}
         fill={palette.fur}
+        stroke={palette.outline}
+        strokeWidth={2.5}
       />
-      <Path
-        d="M113 90C101 76 97 54 101 34C118 46 131 60 137 76Z"
-        fill={palette.innerEar}
-      />
+      <Path d={ear.inner} fill={palette.innerEar} />
+      {earPattern}
     </>
   );
 }
 
-export function Head({ palette }: ShapeProps) {
+export function Head({ face: { palette } }: ShapeProps) {
   return (
     <>
       <Path
         d="M160 66c34 0 56 19 59 46l8 9l-8 3l5 10l-10 1c-8 20-28 29-54 29s-46-9-54-29l-10-1l5-10l-8-3l8-9c3-27 25-46 59-46z"
         fill={palette.fur}
-        stroke={palette.fur}
-        strokeWidth={2}
+        stroke={palette.outline ?? palette.fur}
+        strokeWidth={2.5}
         strokeLinejoin="round"
       />
       <Ellipse cx={160} cy={140} rx={27} ry={20} fill={palette.muzzle} />
@@ -185,18 +210,30 @@ export function Head({ palette }: ShapeProps) {
   );
 }
 
-export function OpenEye({
+export function RoundEye({
   palette,
   centerX,
-}: ShapeProps & { centerX: number }) {
+  scale = 1,
+}: EyeProps & { scale?: number }) {
   return (
     <>
-      <Ellipse cx={centerX} cy={116} rx={11} ry={12.5} fill={palette.eye} />
-      <Circle cx={centerX + 3.6} cy={110.5} r={4.3} fill={HIGHLIGHT_COLOR} />
+      <Ellipse
+        cx={centerX}
+        cy={116}
+        rx={11 * scale}
+        ry={12.5 * scale}
+        fill={palette.eye}
+      />
+      <Circle
+        cx={centerX + 3.6}
+        cy={110.5}
+        r={4.3 * scale}
+        fill={HIGHLIGHT_COLOR}
+      />
       <Circle
         cx={centerX - 4}
         cy={121}
-        r={1.9}
+        r={1.9 * scale}
         fill={HIGHLIGHT_COLOR}
         opacity={0.8}
       />
@@ -204,10 +241,7 @@ export function OpenEye({
   );
 }
 
-export function ClosedEye({
-  palette,
-  centerX,
-}: ShapeProps & { centerX: number }) {
+export function ClosedEye({ palette, centerX }: EyeProps) {
   return (
     <Path
       d={`M${centerX - 10} 115q10 11 20 0`}
@@ -218,23 +252,21 @@ export function ClosedEye({
   );
 }
 
-function Fangs() {
+function Fangs({ path = SHORT_FANGS }: { path?: string }) {
   return (
-    <BothSides>
-      <Path
-        d="M149.5 140.5l3 6.5l3-6.5z"
-        fill={HIGHLIGHT_COLOR}
-        stroke={HIGHLIGHT_COLOR}
-        strokeLinejoin="round"
-      />
-    </BothSides>
+    <Path
+      d={path}
+      fill={HIGHLIGHT_COLOR}
+      stroke={HIGHLIGHT_COLOR}
+      strokeLinejoin="round"
+    />
   );
 }
 
-export function ClosedMouth({ palette }: ShapeProps) {
+export function ClosedMouth({ face: { palette, fangsPath } }: ShapeProps) {
   return (
     <>
-      <Fangs />
+      <Fangs path={fangsPath} />
       <Path
         d="M147 138q6.5 6 13 0q6.5 6 13 0"
         {...ROUND_LINE}
@@ -245,7 +277,7 @@ export function ClosedMouth({ palette }: ShapeProps) {
   );
 }
 
-export function YawningMouth({ palette }: ShapeProps) {
+export function YawningMouth({ face: { palette } }: ShapeProps) {
   return (
     <>
       <Ellipse cx={160} cy={146} rx={6.5} ry={8} fill={palette.eye} />
@@ -254,7 +286,7 @@ export function YawningMouth({ palette }: ShapeProps) {
   );
 }
 
-export function SmilingMouth({ palette }: ShapeProps) {
+export function SmilingMouth({ face: { palette, fangsPath } }: ShapeProps) {
   return (
     <>
       <Path
@@ -262,7 +294,7 @@ export function SmilingMouth({ palette }: ShapeProps) {
         fill={palette.eye}
       />
       <Path d="M152 152q8-7 16 0q-8 6-16 0z" fill={TONGUE_COLOR} />
-      <Fangs />
+      <Fangs path={fangsPath} />
     </>
   );
 }

@@ -21,7 +21,7 @@ function getPulse(
 }
 
 /** Returns 0 while `value` is below `from`, 1 above `to`, and eases between them. */
-function getSmoothStep(value: number, from: number, to: number): number {
+export function getSmoothStep(value: number, from: number, to: number): number {
   'worklet';
   const progress = Math.min(1, Math.max(0, (value - from) / (to - from)));
   return progress * progress * (3 - 2 * progress);
@@ -126,7 +126,12 @@ export function getJointTransform(
       return { opacity: upright };
     case 'rightFoldedWing':
     case 'face':
+    case 'leftCape':
+    case 'rightCape':
+    case 'neckwear':
     case 'accessory':
+    case 'innerParticles':
+    case 'outerParticles':
       return {};
   }
 }

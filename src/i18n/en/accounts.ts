@@ -1,1 +1,3 @@
-export const accounts = {} as const;
+export const accounts = {
+  switcher: { open: 'Switch account, {{name}} selected' },
+} as const;

@@ -6,7 +6,7 @@ import { BAT_HEIGHT, BAT_WIDTH } from '../../components/bat/batJoints';
 import type { BatPose } from '../../domain/usageWindow/windowState';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSettings } from '../../store/settings/settingsSelectors';
+import { selectFaceId } from '../../store/pro/proSelectors';
 import { useColors } from '../../theme/ThemeContext';
 
 const MIN_HEIGHT = 120;
@@ -15,7 +15,7 @@ const MIN_HEIGHT = 120;
 export function BatStage({ pose }: { pose: BatPose }) {
   const colors = useColors();
   const { isWide } = useResponsiveLayout();
-  const faceId = useAppSelector(state => selectSettings(state).faceId);
+  const faceId = useAppSelector(selectFaceId);
   const [batWidth, setBatWidth] = useState(
     (MIN_HEIGHT * BAT_WIDTH) / BAT_HEIGHT,
   );

@@ -1,15 +1,8 @@
 import { Path } from 'react-native-svg';
-import type { BatFace, BatPalette } from '../batFace';
+import type { BatFace } from '../batFace';
 import type { BatJointName, JointTransform } from '../batJoints';
 
-function Tuft({ palette }: { palette: BatPalette }) {
-  return (
-    <Path
-      d="M148 72q2-14 11-17q-1 7 3 10q3-7 11-8q-3 7 0 15z"
-      fill={palette.fur}
-    />
-  );
-}
+const FUR_COLOR = '#5b5f97';
 
 /** Three quick flaps, of the spread or the folded wings. */
 function getFlapTransform(
@@ -34,7 +27,7 @@ function getFlapTransform(
 
 export const classic: BatFace = {
   palette: {
-    fur: '#5b5f97',
+    fur: FUR_COLOR,
     body: '#454978',
     muzzle: '#8589c0',
     innerEar: '#f2a7b8',
@@ -45,6 +38,11 @@ export const classic: BatFace = {
     wingBone: '#34375f',
     feet: '#454978',
   },
-  HeadAccessory: Tuft,
+  headAccessory: (
+    <Path
+      d="M148 72q2-14 11-17q-1 7 3 10q3-7 11-8q-3 7 0 15z"
+      fill={FUR_COLOR}
+    />
+  ),
   getPokeTransform: getFlapTransform,
 };
