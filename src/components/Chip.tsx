@@ -4,11 +4,13 @@ import type { Colors } from '../theme/colors';
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from '../theme/layout';
 import { useStyles } from '../theme/ThemeContext';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 
 type ChipProps = {
   label: string;
   onPress: () => void;
+  icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
 };
@@ -17,11 +19,13 @@ type ChipProps = {
 export function Chip({
   label,
   onPress,
+  icon,
   role = 'button',
   isSelected = false,
 }: ChipProps) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
 
   function handlePress(): void {
     haptics.play('selection');
@@ -37,11 +41,8 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText
-          variant="section"
-          color={isSelected ? 'onPrimary' : 'textSecondary'}
-          numberOfLines={1}
-        >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="section" color={color} numberOfLines={1}>
           {label}
         </AppText>
       </View>
@@ -59,7 +60,10 @@ function createStyles(colors: Colors) {
       paddingVertical: 4,
     },
     chip: {
+      flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
       paddingHorizontal: 14,
       paddingVertical: 8,
       borderRadius: PILL_RADIUS,
