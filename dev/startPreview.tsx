@@ -11,6 +11,7 @@ import {
 import { NotificationBanner } from './NotificationBanner';
 import { applyScenario } from './scenarios/applyScenario';
 import { getScenario } from './scenarios/scenarios';
+import { simulateFontScale } from './simulateFontScale';
 
 /** What the control panel, the Chromium tests and the screenshot script drive. */
 export type Preview = { services: FakeServices; store: AppStore };
@@ -23,7 +24,8 @@ declare global {
 
 /**
  * Starts the app on fakes. URL `parameters`: `scenario` replaces the stored data,
- * `now` (ISO 8601) stops the clock at that instant, and `device` names a separate device.
+ * `now` (ISO 8601) stops the clock at that instant, `device` names a separate device,
+ * and `fontScale` enlarges text.
  */
 export async function startPreview(
   parameters: URLSearchParams,
@@ -32,6 +34,10 @@ export async function startPreview(
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
+
+  if (parameters.has('fontScale')) {
+    simulateFontScale(Number(parameters.get('fontScale')));
+  }
 
   const scenarioName = parameters.get('scenario');
   const host = createBrowserHost(parameters.get('device') ?? 'phone', {

@@ -17,10 +17,10 @@ export const PHONE_CONTEXT = {
 export async function openScenario(
   page: Page,
   scenario: string,
-  { now = DEFAULT_TIME, device = 'phone' } = {},
+  { now = DEFAULT_TIME, device = 'phone', fontScale = '' } = {},
 ): Promise<void> {
   await page.goto(
-    `/?${new URLSearchParams({ scenario, now, device, panel: 'off' })}`,
+    `/?${new URLSearchParams({ scenario, now, device, panel: 'off', ...(fontScale && { fontScale }) })}`,
   );
   await page.waitForFunction(
     () =>

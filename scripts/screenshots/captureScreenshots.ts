@@ -12,12 +12,18 @@ import type { Shot, Shots } from './Shot';
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 500;
 
-const DEVICES: Record<
-  string,
-  { width: number; height: number; top: number; bottom: number }
-> = {
+type Device = {
+  width: number;
+  height: number;
+  top: number;
+  bottom: number;
+  fontScale?: string;
+};
+
+const DEVICES: Record<string, Device> = {
   phone: { width: 393, height: 852, top: 59, bottom: 34 },
   small: { width: 375, height: 667, top: 20, bottom: 0 },
+  'large-text': { width: 375, height: 667, top: 20, bottom: 0, fontScale: '2' },
   'ipad-portrait': { width: 820, height: 1180, top: 24, bottom: 20 },
   'ipad-landscape': { width: 1180, height: 820, top: 24, bottom: 20 },
 };
@@ -42,7 +48,7 @@ async function captureShot(
   shot: Shot,
   { device, theme }: Variant,
 ): Promise<void> {
-  const { width, height, top, bottom } = DEVICES[device];
+  const { width, height, top, bottom, fontScale } = DEVICES[device];
   const context = await browser.newContext({
     ...PHONE_CONTEXT,
     baseURL,
@@ -56,7 +62,7 @@ async function captureShot(
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top, bottom },
   });
-  await openScenario(page, shot.scenario);
+  await openScenario(page, shot.scenario, { fontScale });
   await shot.prepare?.(page);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   const outputPath = path.join(

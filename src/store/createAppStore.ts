@@ -16,6 +16,7 @@ import { rootReducer } from './rootReducer';
 import { startStorageListeners } from './storage/storageListeners';
 import type { AppDispatch, ListenerContext, RootState } from './storeTypes';
 import { startSyncListeners } from './sync/syncListeners';
+import { trackEffects } from './sync/trackEffects';
 import { startWindowListeners } from './usageWindow/windowListeners';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -40,10 +41,9 @@ export function createAppStore(services: Services): AppStore {
     dispatch: store.dispatch,
     getState: store.getState,
     services,
-    startListening: listenerMiddleware.startListening.withTypes<
-      RootState,
-      AppDispatch
-    >(),
+    ...trackEffects(
+      listenerMiddleware.startListening.withTypes<RootState, AppDispatch>(),
+    ),
   };
   startEnvironmentListeners(context);
   startStorageListeners(context);

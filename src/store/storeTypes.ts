@@ -24,4 +24,6 @@ export type ListenerContext = {
   getState: () => RootState;
   services: Services;
   startListening: TypedStartListening<RootState, AppDispatch>;
+  /** Resolves when no listener effect is running. An effect must not await it. */
+  waitForListeners: () => Promise<void>;
 };
