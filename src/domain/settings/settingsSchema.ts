@@ -29,6 +29,10 @@ export const deviceSettingsSchema = rowSchema.extend({
   resetAlert: z.boolean().default(true),
   weeklyAlert: z.boolean().default(true),
   burnAlert: z.boolean().default(true),
+  /** The burn alert of each recent window. One whose `fireAt` has passed is never scheduled again. */
+  burnAlertTimes: z
+    .array(z.object({ windowId: z.string(), fireAt: instantSchema }))
+    .default([]),
   liveActivitiesOn: z.boolean().default(true),
   /** The windows whose reset rings an alarm. */
   alarmWindowIds: z.array(z.string()).default([]),
