@@ -1,3 +1,105 @@
-export function QueueItemSheet() {
-  return null;
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { TextInput } from 'react-native-gesture-handler';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Sheet } from '../../components/sheet/Sheet';
+import { TextField } from '../../components/TextField';
+import {
+  countCharacters,
+  MAX_TEXT_LENGTH,
+} from '../../domain/queue/queueItemForm';
+import { useAppDispatch } from '../../hooks/useStore';
+import { discardDraft } from '../../store/queue/queueFormThunks';
+import { deleteItem } from '../../store/queue/queueThunks';
+import type { SheetProps } from '../../store/ui/sheetRequests';
+import { sheetClosed } from '../../store/ui/uiSlice';
+import { ButtonPair } from './ButtonPair';
+import { ProjectFields } from './ProjectFields';
+import { useQueueItemForm } from './useQueueItemForm';
+
+const COUNTER_MIN_LENGTH = 0.9 * MAX_TEXT_LENGTH;
+
+export function QueueItemSheet(request: SheetProps<'queueItem'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useQueueItemForm(request);
+  const textInputRef = useRef<TextInput>(null);
+  const { original, draftId, isDraftRestored } = form.source;
+  const length = countCharacters(form.values.text);
+
+  function handleSave(): void {
+    if (form.submit()) {
+      dispatch(sheetClosed());
+    }
+  }
+
+  function handleSaveAndAdd(): void {
+    if (form.submit()) {
+      form.startNextItem();
+      textInputRef.current?.focus();
+    }
+  }
+
+  function handleDelete(itemId: string): void {
+    dispatch(sheetClosed());
+    dispatch(deleteItem(itemId));
+  }
+
+  const secondaryButton =
+    original === null ? (
+      <Button
+        label={t('queue.form.saveAndAdd')}
+        variant="secondary"
+        onPress={handleSaveAndAdd}
+      />
+    ) : (
+      <Button
+        label={t('queue.form.delete')}
+        variant="destructive"
+        onPress={() => handleDelete(original.id)}
+      />
+    );
+
+  return (
+    <Sheet
+      title={t(
+        original === null ? 'queue.form.addTitle' : 'queue.form.editTitle',
+      )}
+      headerAccessory={
+        isDraftRestored && (
+          <Chip
+            label={t('queue.form.discardDraft')}
+            onPress={() => dispatch(discardDraft(draftId))}
+          />
+        )
+      }
+      footer={
+        <ButtonPair
+          secondary={secondaryButton}
+          primary={<Button label={t('common.save')} onPress={handleSave} />}
+        />
+      }
+    >
+      <TextField
+        {...form.getFieldProps('text')}
+        ref={textInputRef}
+        multiline
+        autoFocus={original === null}
+        placeholder={t('queue.form.textPlaceholder')}
+        note={
+          length >= COUNTER_MIN_LENGTH
+            ? t('queue.form.counter', { length, limit: MAX_TEXT_LENGTH })
+            : undefined
+        }
+        style={styles.text}
+      />
+      <ProjectFields form={form} />
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({
+  text: { minHeight: 108, maxHeight: 168, textAlignVertical: 'top' },
+});

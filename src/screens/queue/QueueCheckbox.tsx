@@ -1,0 +1,38 @@
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { SpringPressable } from '../../components/SpringPressable';
+import type { QueueItem } from '../../domain/queue/queueItemSchema';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsItemSelected } from '../../store/queue/queueSelectors';
+import { toggleSelection } from '../../store/queue/queueThunks';
+
+type QueueCheckboxProps = AccessibilityProps & { item: QueueItem };
+
+export function QueueCheckbox({
+  item,
+  ...accessibilityProps
+}: QueueCheckboxProps) {
+  const dispatch = useAppDispatch();
+  const isSelected = useAppSelector(state =>
+    selectIsItemSelected(state, item.id),
+  );
+  return (
+    <SpringPressable
+      {...accessibilityProps}
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => dispatch(toggleSelection([item]))}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isSelected ? 'primary' : 'textMuted'}
+      />
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { width: 52, paddingLeft: 14, justifyContent: 'center' },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { SpringPressable } from '../../components/SpringPressable';
+import type { ColorName } from '../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
+
+type TextButtonProps = {
+  label: string;
+  icon?: IconName;
+  color?: ColorName;
+  onPress: () => void;
+};
+
+/** A small button without a background, for the actions of a list row. */
+export function TextButton({
+  label,
+  icon,
+  color = 'textSecondary',
+  onPress,
+}: TextButtonProps) {
+  return (
+    <SpringPressable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText variant="caption" color={color} isBold>
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+  },
+});
