@@ -27,20 +27,25 @@ export function moveQueueItem(
 
   const reordered = moveToTarget(queuedItems, item, target);
   const order = findFreeOrder(reordered, reordered.indexOf(item));
-  if (order === null) {
-    const groupedItems = groups.flatMap(({ items }) => items);
-    return moveToTarget(groupedItems, item, target).map(({ id }, position) =>
-      setOrder(id, (position + 1) * ORDER_STEP),
-    );
-  }
   const isSequenceKept = groupQueueItems(reordered).every(
     ({ key }, groupIndex) => key === groups[groupIndex].key,
   );
-  // A group is sorted by its first item. If that item leaves and the group
+  if (order !== null && isSequenceKept) {
+    return [setOrder(itemId, order)];
+  }
+  // A group is sorted by its first item. If that item moves down and the group
   // would fall behind another, the second item takes over its `order`.
-  return isSequenceKept
-    ? [setOrder(itemId, order)]
-    : [setOrder(itemId, order), setOrder(group.items[1].id, item.order)];
+  const isOrderUnique = queuedItems.every(
+    other => other === item || other.order !== item.order,
+  );
+  if (order !== null && isOrderUnique) {
+    return [setOrder(itemId, order), setOrder(group.items[1].id, item.order)];
+  }
+  // No free `order` gives the move's result, so the whole queue is renumbered.
+  const groupedItems = groups.flatMap(({ items }) => items);
+  return moveToTarget(groupedItems, item, target).map(({ id }, position) =>
+    setOrder(id, (position + 1) * ORDER_STEP),
+  );
 }
 
 function setOrder(itemId: string, order: number): Edit {

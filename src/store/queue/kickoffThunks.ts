@@ -5,6 +5,7 @@ import { t } from '../../i18n/i18n';
 import type { AppThunk } from '../storeTypes';
 import { commitEdits } from '../tables/tableThunks';
 import { sheetOpened, toastShown } from '../ui/uiSlice';
+import { selectRunningWindow } from '../usageWindow/windowSelectors';
 import { startCurrentWindow } from '../usageWindow/windowThunks';
 import { selectKickoffItems, selectSelectedItems } from './queueSelectors';
 import { selectionCleared } from './queueSlice';
@@ -41,6 +42,10 @@ export function composeKickoff(): AppThunk<Promise<void>> {
 /** Copies the kickoff, starts a window and marks the items sent. One Undo reverts the window and the items. */
 export function copyKickoffAndStart(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
+    // After a first tap, a second would replace the kickoff on the clipboard.
+    if (selectRunningWindow(getState(), clock.getNow()) !== null) {
+      return;
+    }
     const items = selectKickoffItems(getState());
     const text = composeKickoffText(items, t);
     if (items.length === 0 || !(await dispatch(writeClipboard(text)))) {
