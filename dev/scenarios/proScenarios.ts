@@ -7,6 +7,7 @@ import {
   buildAccount,
   buildPastedWindow,
   buildRow,
+  buildSettings,
 } from './rowBuilders';
 
 export const WORK_ACCOUNT_ID = 'account-2';
@@ -63,4 +64,21 @@ export const PRO_SCENARIOS: Record<string, Scenario> = {
     await grantPro(services);
     return buildTwoAccountRows(now);
   },
+  'pro-three-accounts': async (now, services) => {
+    await grantPro(services);
+    const { accounts = [], ...rows } = buildTwoAccountRows(now);
+    const name = 'Northwind research and design';
+    return {
+      ...rows,
+      accounts: [
+        ...accounts,
+        buildAccount({ id: 'account-3', name, createdAt: 2, isDefault: false }),
+      ],
+      settings: [buildSettings({ faceId: 'luna' })],
+    };
+  },
+  'pro-refunded': now => ({
+    ...buildTwoAccountRows(now),
+    settings: [buildSettings({ faceId: 'luna' })],
+  }),
 };

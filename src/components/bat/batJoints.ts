@@ -3,6 +3,8 @@ import type { BatPose } from '../../domain/usageWindow/windowState';
 export const BAT_WIDTH = 320;
 export const BAT_HEIGHT = 280;
 
+export const BAT_POSES: readonly BatPose[] = ['asleep', 'stirring', 'awake'];
+
 /** The point about which each joint turns and scales. Inside `figure`, the bat is upright. */
 export const JOINT_PIVOTS = {
   perch: [160, 12],

@@ -7,7 +7,7 @@ type ShapeProps = { face: BatFace };
 
 const HIGHLIGHT_COLOR = '#ffffff';
 const TONGUE_COLOR = '#f2758f';
-const SCENERY_COLOR = '#9ca3af';
+export const SCENERY_COLOR = '#9ca3af';
 export const POINTED_EAR = {
   outer: 'M108 104C88 82 84 46 92 20C94 15 98 15 102 18C126 34 144 54 150 74Z',
   inner: 'M113 90C101 76 97 54 101 34C118 46 131 60 137 76Z',

@@ -1,9 +1,37 @@
 import { deleteRow, type Edit } from './edits';
-import { getLiveRow, getLiveRows, type Tables } from './tables';
+import type { Row } from './rowSchema';
+import { getLiveRows, type Table, type Tables } from './tables';
 
-/** Deletes the rows whose parent is gone, which a kill between two tables' writes can leave. */
+const ACCOUNT_TABLE_NAMES = [
+  'usageWindows',
+  'weeklyLimits',
+  'modelUsage',
+  'costArchives',
+  'resetPlans',
+] as const;
+
+/** A row that came from iCloud may arrive before its parent, so only a tombstone orphans it. */
+function isOrphan(row: Row, parent: Row | undefined): boolean {
+  return parent === undefined ? !row.sync?.isSent : parent.deletedAt !== null;
+}
+
+/**
+ * Deletes the rows whose account is gone. It completes the deletion of an
+ * account, also after a kill between two tables' writes or after a pull.
+ */
 export function deleteOrphanRows(tables: Tables): Edit[] {
-  return getLiveRows(tables.usageWindows)
-    .filter(row => getLiveRow(tables.accounts, row.accountId) === null)
-    .map(row => deleteRow('usageWindows', row.id));
+  const { accounts, burnSamples, usageWindows } = tables;
+  const accountRowEdits = ACCOUNT_TABLE_NAMES.flatMap(name => {
+    const table: Table<Row & { accountId: string }> = tables[name];
+    return getLiveRows(table)
+      .filter(row => isOrphan(row, accounts[row.accountId]))
+      .map(row => deleteRow(name, row.id));
+  });
+  // A sample follows its window's account, so Undo of a discarded window keeps its samples.
+  const sampleEdits = getLiveRows(burnSamples)
+    .filter(sample =>
+      isOrphan(sample, accounts[usageWindows[sample.windowId]?.accountId]),
+    )
+    .map(sample => deleteRow('burnSamples', sample.id));
+  return [...accountRowEdits, ...sampleEdits];
 }

@@ -1,1 +1,13 @@
-export const faces = {} as const;
+export const faces = {
+  title: 'Faces',
+  names: {
+    classic: 'Classic',
+    cub: 'Cub',
+    plush: 'Plush',
+    luna: 'Luna',
+    count: 'Count',
+    zar: 'Zar',
+  },
+  lockedLabel: '{{name}}, needs Pro',
+  previewPose: 'Preview pose',
+} as const;

@@ -1,3 +1,8 @@
 import type { ListenerContext } from '../storeTypes';
+import { startEntitlementListeners } from './entitlementListeners';
+import { startGateListeners } from './gateListeners';
 
-export function startProListeners(_context: ListenerContext): void {}
+export function startProListeners(context: ListenerContext): void {
+  startEntitlementListeners(context);
+  startGateListeners(context);
+}

@@ -1,15 +1,32 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { AppThunk } from '../storeTypes';
-import { sheetOpened } from '../ui/uiSlice';
+import type { SheetRequest } from '../ui/sheetRequests';
 import { selectIsPro } from './proSlice';
 
-/** The one gate of every Pro feature: dispatches `action` for a Pro user, and otherwise opens the paywall. */
+export type PaywallRequest = {
+  /** Dispatched if Pro unlocks while this paywall is open. */
+  action: UnknownAction | AppThunk<unknown>;
+  /** Opens when this paywall closes, with or without a purchase. */
+  returnSheet?: SheetRequest;
+};
+
+export const paywallRequested = createAction<PaywallRequest>(
+  'pro/paywallRequested',
+);
+
+/**
+ * The one gate of every Pro feature: dispatches `action` for a Pro user, and
+ * otherwise opens the paywall, which dispatches it once Pro unlocks.
+ */
 export function requirePro(
-  action: UnknownAction | AppThunk<unknown>,
+  action: PaywallRequest['action'],
+  returnSheet?: SheetRequest,
 ): AppThunk {
   return (dispatch, getState) => {
     dispatch(
-      selectIsPro(getState()) ? action : sheetOpened({ name: 'paywall' }),
+      selectIsPro(getState())
+        ? action
+        : paywallRequested({ action, returnSheet }),
     );
   };
 }
