@@ -8,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 
 export type ListRowProps = {
   label: string;
+  /** Truncates a label that is the user's own text. */
+  labelLineCount?: number;
   description?: string;
   icon?: IconName;
   color?: ColorName;
@@ -21,6 +23,7 @@ export type ListRowProps = {
 /** A row of a Card. With `onPress` it is a button. */
 export function ListRow({
   label,
+  labelLineCount,
   description,
   icon,
   color,
@@ -34,7 +37,9 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.labels}>
-        <AppText color={color}>{label}</AppText>
+        <AppText color={color} numberOfLines={labelLineCount}>
+          {label}
+        </AppText>
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">
             {description}
