@@ -5,7 +5,7 @@ import {
   type EditContext,
 } from '../tables/edits';
 import { getLiveRows, type Tables } from '../tables/tables';
-import { MINUTE_MS } from '../time/durations';
+import { SAMPLE_MERGE_INTERVAL_MS } from './burnRate';
 
 /** Stores `pct` as a sample of the window at `now`. It replaces a sample from the last 60 seconds. */
 export function recordBurnSample(
@@ -16,7 +16,8 @@ export function recordBurnSample(
 ): Edit[] {
   const recentSample = getLiveRows(tables.burnSamples).find(
     sample =>
-      sample.windowId === windowId && Math.abs(now - sample.at) <= MINUTE_MS,
+      sample.windowId === windowId &&
+      Math.abs(now - sample.at) <= SAMPLE_MERGE_INTERVAL_MS,
   );
   return [
     recentSample

@@ -28,3 +28,22 @@ export function parseModelId(model: string): ParsedModelId {
     isLong: lowercaseId.includes(LONG_SUFFIX),
   };
 }
+
+/** Returns "Opus 5.6" for `claude-opus-5-6` and "GPT-6.2 Sol" for `gpt-6.2-sol`. Any other name keeps its spelling. */
+export function getModelName(model: string): string {
+  const { baseId } = parseModelId(model);
+  const claudeMatch = /^claude-([a-z]+)-(\d+(?:-\d+)?)$/.exec(baseId);
+  if (claudeMatch !== null) {
+    const [, family, version] = claudeMatch;
+    return `${capitalizeWord(family)} ${version.replace('-', '.')}`;
+  }
+  if (/^gpt-\d/.test(baseId)) {
+    const [, version, ...words] = baseId.split('-');
+    return [`GPT-${version}`, ...words.map(capitalizeWord)].join(' ');
+  }
+  return baseId === model.toLowerCase() ? model : baseId;
+}
+
+function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}

@@ -1,1 +1,123 @@
-export const analytics = {} as const;
+export const analytics = {
+  alert: {
+    title: 'You’re about to run out',
+    body: 'At this pace you hit the limit around {{time}}, {{duration}} before the reset.',
+  },
+  burn: {
+    rate: 'Burn rate',
+    perHour: 'an hour',
+    runsOut: 'Runs out around',
+    mayHaveRunOut: 'May have run out around',
+    atThisPace: 'At this pace',
+    lasts: 'Lasts until reset',
+    notBurning: 'Not burning',
+    limitReached: 'Limit reached',
+    resetsAt: 'Resets at {{time}}',
+    beforeReset: '{{duration}} before the reset',
+    pctAtReset: 'About {{pct}} used at the reset',
+    unchanged: 'Still at {{pct}}, so there is nothing to predict.',
+    waitForReset: 'You can start again in {{duration}}.',
+    basis_zero: 'based on this window',
+    basis_one: 'based on 1 past window',
+    basis_other: 'based on {{count}} past windows',
+    lastReading: 'Last reading {{age}}',
+    now: 'Now',
+    summary:
+      'Chart of this window’s usage, from {{firstPct}} at {{firstTime}} to {{lastPct}} at {{lastTime}}.',
+    projectionSummary: 'Projected to reach {{pct}} at {{time}}.',
+    notEnoughData: {
+      title: 'Not enough data',
+      noWindow:
+        'No window is running. During your next one, paste your usage twice, a few minutes apart, to see how fast you burn through it.',
+      noSample:
+        'Paste your usage now and again in a few minutes to see how fast you burn through this window.',
+      oneSample:
+        'One reading so far. Paste your usage again in a few minutes to get a prediction.',
+      paste: 'Paste usage',
+    },
+  },
+  cost: {
+    title: 'Cost by model',
+    estimate: 'at API prices, estimated',
+    previousWeek: 'Previous week',
+    nextWeek: 'Next week',
+    thisWeek: 'This week',
+    tokens: '{{tokens}} tokens',
+    pctUsed: '{{pct}} of its weekly limit',
+    noPrice: 'No price',
+    spokenUnknown: 'cost unknown',
+    emptyWeek: 'No usage recorded for this week.',
+    needsCompanion: 'Costs need the Mac companion',
+    needsCompanionDescription:
+      'It counts tokens on your Mac. Pasted usage only has percents.',
+    unpriced_one: 'The total leaves out 1 model',
+    unpriced_other: 'The total leaves out {{count}} models',
+    unpricedDescription: 'Add the missing prices',
+    summary: 'Chart of cost by week. {{weeks}}.',
+    summaryWeek: 'Week of {{date}}: {{cost}}',
+    empty: {
+      title: 'No costs yet',
+      description:
+        'The Mac companion counts your tokens, and Batnap works out what they would cost at API prices.',
+      action: 'Set up the Mac companion',
+    },
+  },
+  history: {
+    title: 'Recent windows',
+    limitHit: 'Limit hit',
+    empty: 'Windows appear here once they have reset.',
+    footnote: 'Each percent is the window’s last reading.',
+    showMore: 'Show more',
+  },
+  prices: {
+    title: 'Model prices',
+    intro: 'Input / output, in US dollars per million tokens.',
+    footnote:
+      'Default prices are from {{date}}. Fast mode costs double. A change also reprices past weeks.',
+    longPrompts: '{{name}}, long prompts',
+    pair: '${{input}} / ${{output}}',
+    status: { edited: 'Edited', added: 'Added', missing: 'Needs a price' },
+    add: 'Add a model',
+    modelId: 'Model ID',
+    modelIdPlaceholder: 'claude-opus-6',
+    unit: 'US dollars per million tokens',
+    sameAsInput: 'Same as input',
+    kinds: {
+      input: 'Input',
+      output: 'Output',
+      cacheRead: 'Cache read',
+      cacheWrite5m: 'Cache write, 5 min',
+      cacheWrite1h: 'Cache write, 1 hour',
+    },
+    priceErrors: {
+      empty: 'Enter a price.',
+      not_a_number: 'Enter a number, such as 2.50.',
+      negative: 'A price can’t be negative.',
+      too_high: 'Enter {{max}} or less.',
+    },
+    idErrors: {
+      empty: 'Enter the model’s ID.',
+      too_long: 'An ID has at most {{max}} characters.',
+      invalid: 'Enter the ID without spaces, such as claude-opus-6.',
+      duplicate: 'This model is already in the list. Edit it there.',
+    },
+    delete: {
+      edited: {
+        label: 'Use the default price',
+        title: 'Use the default price?',
+        description: 'The prices you entered for this model will be lost.',
+      },
+      added: {
+        label: 'Remove this model',
+        title: 'Remove this model?',
+        description: 'Its usage stays, without a cost.',
+      },
+      all: {
+        label: 'Restore default prices',
+        title: 'Restore default prices?',
+        description: 'Your edits and the models you added will be removed.',
+      },
+    },
+  },
+  settings: { default: 'Default', changed: '{{count}} changed', pro: 'Pro' },
+} as const;

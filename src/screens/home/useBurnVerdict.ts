@@ -1,4 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { formatClockTime } from '../../domain/time/formatTime';
+import { useAppSelector } from '../../hooks/useStore';
+import { useNow, useTimedSelector } from '../../hooks/useTimedSelector';
+import { selectRunningBurn } from '../../store/analytics/analyticsSelectors';
+import { selectTimeFormat } from '../../store/environment/environmentSlice';
+import { selectIsPro } from '../../store/pro/proSlice';
+
 /** Returns the prediction to show under the window's bar, or null if there is none. */
 export function useBurnVerdict(): string | null {
-  return null;
+  const { t } = useTranslation();
+  const now = useNow();
+  const timeFormat = useAppSelector(selectTimeFormat);
+  const forecast = useTimedSelector((state, instant) =>
+    selectIsPro(state) ? selectRunningBurn(state, instant)?.forecast : null,
+  );
+  if (forecast?.kind === 'lasts') {
+    return t('analytics.burn.lasts');
+  }
+  if (forecast?.kind !== 'runs_out') {
+    return null;
+  }
+  const label =
+    forecast.exhaustsAt > now
+      ? t('analytics.burn.runsOut')
+      : t('analytics.burn.mayHaveRunOut');
+  return `${label} ${formatClockTime(forecast.exhaustsAt, timeFormat)}`;
 }

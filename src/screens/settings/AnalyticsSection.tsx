@@ -1,3 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectUserPriceCount } from '../../store/analytics/analyticsSelectors';
+import { openPricesSheet } from '../../store/analytics/priceThunks';
+import { selectIsPro } from '../../store/pro/proSlice';
+
 export function AnalyticsSection() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
+  const count = useAppSelector(selectUserPriceCount);
+  const status =
+    count === 0
+      ? t('analytics.settings.default')
+      : t('analytics.settings.changed', { count });
+  return (
+    <Section title={t('common.tabs.Analytics')}>
+      <Card>
+        <ListRow
+          icon="pricetags-outline"
+          label={t('analytics.prices.title')}
+          value={isPro ? status : t('analytics.settings.pro')}
+          hasDisclosure
+          onPress={() => dispatch(openPricesSheet())}
+        />
+      </Card>
+    </Section>
+  );
 }

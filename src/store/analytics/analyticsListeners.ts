@@ -1,3 +1,39 @@
+import { updateBurnAlertTimes } from '../../domain/burn/burnAlertTimes';
+import { pruneUsageHistory } from '../../domain/retention/pruneUsageHistory';
+import type { Edit } from '../../domain/tables/edits';
+import { selectUnlockedAccounts } from '../accounts/accountSelectors';
+import { isAppActivation, isDerivedStateOutdated } from '../listenerPredicates';
+import { selectIsPro } from '../pro/proSlice';
 import type { ListenerContext } from '../storeTypes';
+import { commitEdits } from '../tables/tableThunks';
 
-export function startAnalyticsListeners(_context: ListenerContext): void {}
+/** Prunes old usage at launch and foreground, and keeps the burn alerts' times current. */
+export function startAnalyticsListeners({
+  dispatch,
+  getState,
+  services: { clock },
+  startListening,
+}: ListenerContext): void {
+  function commitNonEmptyEdits(edits: Edit[]): void {
+    if (edits.length > 0) {
+      dispatch(commitEdits(edits));
+    }
+  }
+
+  startListening({
+    predicate: isAppActivation,
+    effect: () =>
+      commitNonEmptyEdits(pruneUsageHistory(getState().tables, clock.getNow())),
+  });
+
+  startListening({
+    predicate: isDerivedStateOutdated,
+    effect: () => {
+      const state = getState();
+      const accounts = selectIsPro(state) ? selectUnlockedAccounts(state) : [];
+      commitNonEmptyEdits(
+        updateBurnAlertTimes(state.tables, accounts, clock.getNow()),
+      );
+    },
+  });
+}
