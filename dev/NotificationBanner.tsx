@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
+import { getAlertLinks } from '../src/domain/links/getAlertLinks';
 import type { FakeNotification } from './fakes/createFakeNotifier';
 import type { FakeServices } from './fakes/createFakeServices';
+import './notificationBanner.css';
 
 const BANNER_DURATION_MS = 5000;
 
-/** Shows each delivered notification as the system would. */
+/** Shows each delivered notification as the system would, and opens its links. */
 export function NotificationBanner({
-  services: { notifier },
+  services: { linkSource, notifier },
 }: {
   services: FakeServices;
 }) {
@@ -24,16 +26,33 @@ export function NotificationBanner({
     return () => clearTimeout(timeoutId);
   }, [notification]);
 
+  if (notification === null) {
+    return null;
+  }
+  const { tapLink, startLink } = getAlertLinks(notification);
+
+  function handleClick(link: string | null): void {
+    setNotification(null);
+    if (link !== null) {
+      linkSource.open(link);
+    }
+  }
+
   return (
-    notification && (
-      <button
-        className="notification"
-        data-testid="notification"
-        onClick={() => setNotification(null)}
-      >
+    <div className="notification">
+      <button data-testid="notification" onClick={() => handleClick(tapLink)}>
         <strong>{notification.title}</strong>
         {notification.body}
       </button>
-    )
+      {startLink !== null && (
+        <button
+          className="notification-action"
+          aria-label="Start from the alert"
+          onClick={() => handleClick(startLink)}
+        >
+          Start
+        </button>
+      )}
+    </div>
   );
 }

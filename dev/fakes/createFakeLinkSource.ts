@@ -1,10 +1,23 @@
 import type { LinkSource } from '../../src/services/LinkSource';
-import type { FakeClock } from './createFakeClock';
-import type { FakeHost } from './FakeHost';
+import { createEmitter } from './createEmitter';
 
-export function createFakeLinkSource(
-  _host: FakeHost,
-  _clock: FakeClock,
-): LinkSource {
-  return {};
+export type FakeLinkSource = LinkSource & { open(link: string): void };
+
+export function createFakeLinkSource(): FakeLinkSource {
+  const links = createEmitter<string>();
+  const pendingLinks: string[] = [];
+  return {
+    open(link) {
+      if (links.getListenerCount() > 0) {
+        links.emit(link);
+      } else {
+        pendingLinks.push(link);
+      }
+    },
+    subscribe(onLink) {
+      const unsubscribe = links.subscribe(onLink);
+      pendingLinks.splice(0).forEach(links.emit);
+      return unsubscribe;
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import { getAlertLinks } from '../domain/links/getAlertLinks';
 import type { NotificationPermission, Notifier } from '../services/Notifier';
 import NativeNotifier from './specs/NativeNotifier';
 
@@ -14,9 +15,18 @@ async function getPermission(): Promise<NotificationPermission> {
 }
 
 export const systemNotifier: Notifier = {
-  async schedule(id, fireAt, title, body, { isTimeSensitive }) {
+  async schedule(id, fireAt, title, body, options) {
     if ((await getPermission()) === 'granted') {
-      await NativeNotifier.schedule(id, fireAt, title, body, isTimeSensitive);
+      const { tapLink, startLink } = getAlertLinks({ id, ...options });
+      await NativeNotifier.schedule(
+        id,
+        fireAt,
+        title,
+        body,
+        options.isTimeSensitive,
+        tapLink,
+        startLink,
+      );
     }
   },
   cancel: id => NativeNotifier.cancel([id]),

@@ -1,6 +1,11 @@
+import type { ScheduledAlert } from '../domain/alerts/alertTypes';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export type NotificationOptions = { isTimeSensitive: boolean };
+export type NotificationOptions = Pick<
+  ScheduledAlert,
+  'isTimeSensitive' | 'link' | 'hasStartAction'
+>;
 
 export interface Notifier {
   /** Replaces a pending notification with the same `id`. Stores nothing without permission. */

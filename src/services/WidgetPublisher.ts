@@ -1,1 +1,6 @@
-export interface WidgetPublisher {}
+import type { WidgetSnapshot } from '../domain/widgets/widgetSnapshotSchema';
+
+export interface WidgetPublisher {
+  /** Stores `snapshot` for the widgets, reloads them, and sends it to the watch. */
+  publish(snapshot: WidgetSnapshot): Promise<void>;
+}

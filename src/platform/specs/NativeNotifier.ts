@@ -1,13 +1,15 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
-  /** `fireAt` is in epoch milliseconds. */
+  /** `fireAt` is in epoch milliseconds. A `startLink` adds the Start button. */
   schedule(
     identifier: string,
     fireAt: number,
     title: string,
     body: string,
     isTimeSensitive: boolean,
+    tapLink: string | null,
+    startLink: string | null,
   ): Promise<void>;
   cancel(identifiers: string[]): Promise<void>;
   getPendingIds(): Promise<string[]>;

@@ -1,3 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { formatClockTime } from '../../domain/time/formatTime';
+import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTimedSelector } from '../../hooks/useTimedSelector';
+import { selectTimeFormat } from '../../store/environment/environmentSlice';
+import { changeWakeAlarm } from '../../store/glance/alarmThunks';
+import { selectWakeAlarmStatus } from '../../store/glance/glanceSelectors';
+import { openSystemSettings } from '../../store/settings/settingsThunks';
+import { selectRunningWindow } from '../../store/usageWindow/windowSelectors';
+
+/** Turns the alarm for the running window's reset on and off. */
 export function WakeAlarmChip() {
-  return null;
+  const runningWindow = useTimedSelector(selectRunningWindow);
+  return runningWindow && <WindowAlarmChip usageWindow={runningWindow} />;
 }
+
+function WindowAlarmChip({ usageWindow }: { usageWindow: UsageWindow }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const timeFormat = useAppSelector(selectTimeFormat);
+  const status = useAppSelector(state =>
+    selectWakeAlarmStatus(state, usageWindow),
+  );
+  if (status === 'unsupported') {
+    return null;
+  }
+  const time = formatClockTime(usageWindow.end, timeFormat);
+  return (
+    <View>
+      <View style={styles.chips}>
+        <Chip
+          role="checkbox"
+          icon={status === 'on' ? 'alarm' : 'alarm-outline'}
+          label={
+            status === 'on'
+              ? t('glance.alarm.chipOn', { time })
+              : t('glance.alarm.chip')
+          }
+          isSelected={status !== 'off'}
+          onPress={() =>
+            dispatch(changeWakeAlarm(usageWindow.id, status === 'off'))
+          }
+        />
+        {status === 'denied' && (
+          <Chip
+            label={t('glance.openSettings')}
+            onPress={() => dispatch(openSystemSettings())}
+          />
+        )}
+      </View>
+      {status !== 'off' && status !== 'on' && (
+        <AppText
+          role="alert"
+          variant="caption"
+          color="warning"
+          style={styles.problem}
+        >
+          {t(`glance.alarm.${status}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
+  problem: { textAlign: 'center' },
+});
