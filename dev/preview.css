@@ -51,22 +51,3 @@ textarea:focus {
 .time-picker::-webkit-calendar-picker-indicator {
   display: none;
 }
-
-.notification {
-  position: fixed;
-  z-index: 10;
-  top: max(env(safe-area-inset-top), 8px);
-  left: 8px;
-  right: 8px;
-  display: grid;
-  gap: 2px;
-  padding: 14px 18px;
-  border: 0;
-  border-radius: 22px;
-  background: #3a3a3e;
-  color: #fff;
-  box-shadow: 0 8px 30px #0005;
-  font: inherit;
-  font-size: 15px;
-  text-align: left;
-}

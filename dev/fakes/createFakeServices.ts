@@ -38,16 +38,16 @@ export function createFakeServices(host: FakeHost) {
     setSystemTheme: (): void => {},
     shareText: async (_text: string): Promise<void> => {},
     tiltSensor: createEmitter<number>(),
-    alarmScheduler: createFakeAlarmScheduler(host, clock),
+    alarmScheduler: createFakeAlarmScheduler(host),
     billing: createFakeBilling(host, clock),
     calendar: createFakeCalendar(host),
     clipboard: createFakeClipboard(),
     keychain: createFakeKeychain(host),
-    linkSource: createFakeLinkSource(host, clock),
+    linkSource: createFakeLinkSource(),
     liveActivities: createFakeLiveActivities(host, clock),
     noisePlayer: createFakeNoisePlayer(),
     syncStore: createFakeSyncStore(host, clock),
-    widgetPublisher: createFakeWidgetPublisher(host, clock),
+    widgetPublisher: createFakeWidgetPublisher(host),
   } satisfies Services;
   return { ...services, keyValueStore, network: createFakeNetwork(host) };
 }

@@ -2,7 +2,9 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { codegenConfig, version } from '../../package.json';
+import { findMissingAssets } from './checkAssetNames';
 import { findForbiddenSources } from './checkBundle';
+import { findCodableMismatches } from './checkCodableFields';
 import { findMissingSelectors } from './checkNativeAdapters';
 import { createSwiftParser, findSwiftSyntaxErrors } from './checkSwiftSyntax';
 import { findTargetProblems } from './checkTargets';
@@ -18,6 +20,7 @@ const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 const iosPaths = listIosPaths();
+const swiftPaths = iosPaths.filter(iosPath => iosPath.endsWith('.swift'));
 
 function runReactNative(...parameters: string[]): void {
   execFileSync('npx', ['react-native', ...parameters, '--platform', 'ios'], {
@@ -74,11 +77,9 @@ function checkAdapters(): string[] {
 
 async function checkSwift(): Promise<string[]> {
   const parser = await createSwiftParser();
-  return iosPaths
-    .filter(iosPath => iosPath.endsWith('.swift'))
-    .flatMap(iosPath =>
-      findSwiftSyntaxErrors(parser, iosPath, readIosFile(iosPath)),
-    );
+  return swiftPaths.flatMap(iosPath =>
+    findSwiftSyntaxErrors(parser, iosPath, readIosFile(iosPath)),
+  );
 }
 
 function checkProject(): string[] {
@@ -93,6 +94,12 @@ function checkProject(): string[] {
 const CHECKS: Record<string, () => string[] | Promise<string[]>> = {
   project: checkProject,
   swift: checkSwift,
+  codable: async () =>
+    findCodableMismatches(
+      await createSwiftParser(),
+      swiftPaths.map(readIosFile),
+    ),
+  assets: () => findMissingAssets(iosPaths, swiftPaths.map(readIosFile)),
   adapters: checkAdapters,
   bundle: checkBundle,
 };
