@@ -16,7 +16,7 @@ export const accounts = {
   },
   makeDefault: 'Make default',
   isDefault: 'Default account',
-  defaultDescription: 'Shown first on a new device, and works without Pro',
+  defaultDescription: 'The one account that works without Pro',
   delete: {
     action: 'Delete account',
     title: 'Delete “{{name}}”?',
@@ -38,6 +38,6 @@ export const accounts = {
     },
     windowPct: 'Window {{pct}} used',
     weeklyPct: 'Week {{pct}} used',
-    unknownWeek: 'Week –',
+    unknownWeek: 'No weekly percent yet',
   },
 } as const;

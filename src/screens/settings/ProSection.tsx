@@ -46,7 +46,7 @@ export function ProSection() {
           }
         />
         <ListRow
-          icon="happy-outline"
+          icon="color-palette-outline"
           label={t('faces.title')}
           value={t(`faces.names.${faceId}`)}
           hasDisclosure
