@@ -1,10 +1,18 @@
-import type { NoisePlayer } from '../../src/services/NoisePlayer';
-import type { FakeClock } from './createFakeClock';
-import type { FakeHost } from './FakeHost';
+import type { NoiseLoop, NoisePlayer } from '../../src/services/NoisePlayer';
 
-export function createFakeNoisePlayer(
-  _host: FakeHost,
-  _clock: FakeClock,
-): NoisePlayer {
-  return {};
+export type FakeNoisePlayer = NoisePlayer & {
+  getPlayingLoop(): NoiseLoop | null;
+};
+
+export function createFakeNoisePlayer(): FakeNoisePlayer {
+  let playingLoop: NoiseLoop | null = null;
+  return {
+    getPlayingLoop: () => playingLoop,
+    async play(loop) {
+      playingLoop = loop;
+    },
+    stop() {
+      playingLoop = null;
+    },
+  };
 }

@@ -22,6 +22,8 @@ export type ChainProgress = {
   pausedRemainingMs: number | null;
   /** The phases after the current one, until the chain's end. */
   upcomingPhases: FinishedPhase[];
+  /** The finished, current and upcoming phases, each from its actual start. */
+  allPhases: FinishedPhase[];
   /** The n of "n of m": one more than the focuses done. */
   focusNumber: number;
   /** The m of "n of m": the focuses done plus the whole ones ahead. */
@@ -62,6 +64,7 @@ export function getChainProgress(
     },
     pausedRemainingMs: chain.pausedAt === null ? null : end - now,
     upcomingPhases,
+    allPhases: [...chain.finishedPhases, ...phases],
     focusNumber: doneCount + 1,
     focusCount: doneCount + countDoneFocuses(phases),
   };

@@ -11,6 +11,14 @@ export const focusLengthsSchema = settingsSchema.pick({
 export type FocusLengths = z.infer<typeof focusLengthsSchema>;
 export type FocusLengthName = keyof FocusLengths;
 
+export const LENGTH_NAMES = focusLengthsSchema.keyof().options;
+
+export const LENGTH_PRESETS: readonly FocusLengths[] = [
+  { focusMin: 25, shortBreakMin: 5, longBreakMin: 15, longEvery: 4 },
+  { focusMin: 50, shortBreakMin: 10, longBreakMin: 30, longEvery: 3 },
+  { focusMin: 90, shortBreakMin: 20, longBreakMin: 30, longEvery: 2 },
+];
+
 export function getLengthRange(name: FocusLengthName): {
   min: number;
   max: number;

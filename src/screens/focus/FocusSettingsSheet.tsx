@@ -1,3 +1,124 @@
-export function FocusSettingsSheet() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { InlineMessage } from '../../components/InlineMessage';
+import { Sheet } from '../../components/sheet/Sheet';
+import { TextField } from '../../components/TextField';
+import {
+  focusLengthsSchema,
+  getLengthRange,
+  LENGTH_NAMES,
+  LENGTH_PRESETS,
+  parseLength,
+  type FocusLengthName,
+  type FocusLengths,
+} from '../../domain/focus/focusLengths';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  selectFocusLengths,
+  selectRunningChain,
+} from '../../store/focus/focusSelectors';
+import { requirePro } from '../../store/pro/requirePro';
+import { changeSettings } from '../../store/settings/settingsThunks';
+import { sheetClosed } from '../../store/ui/uiSlice';
+import { CalendarNotice } from './CalendarNotice';
+import { CalendarSwitchRow } from './CalendarSwitchRow';
+
+function mapLengths<Value>(
+  getValue: (name: FocusLengthName) => Value,
+): Record<FocusLengthName, Value> {
+  const entries = LENGTH_NAMES.map(name => [name, getValue(name)]);
+  return Object.fromEntries(entries);
 }
+
+function formatLengths(lengths: FocusLengths): Record<FocusLengthName, string> {
+  return mapLengths(name => String(lengths[name]));
+}
+
+export function FocusSettingsSheet() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLargeText } = useResponsiveLayout();
+  const savedLengths = useAppSelector(selectFocusLengths);
+  const runningChain = useAppSelector(selectRunningChain);
+  const [texts, setTexts] = useState(() => formatLengths(savedLengths));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const values = mapLengths(name => parseLength(name, texts[name]));
+
+  function handleSave(): void {
+    const result = focusLengthsSchema.safeParse(values);
+    setIsSubmitted(true);
+    if (result.success) {
+      dispatch(sheetClosed());
+      dispatch(requirePro(changeSettings(result.data)));
+    }
+  }
+
+  function getError(name: FocusLengthName): string | null {
+    // An empty field is a normal step of retyping it.
+    const isVisible = isSubmitted || texts[name] !== '';
+    return values[name] === null && isVisible
+      ? t('focus.lengths.invalid', getLengthRange(name))
+      : null;
+  }
+
+  return (
+    <Sheet
+      title={t('focus.lengths.title')}
+      footer={<Button label={t('common.save')} onPress={handleSave} />}
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('focus.lengths.presets')}
+        style={styles.presets}
+      >
+        {LENGTH_PRESETS.map(preset => (
+          <Chip
+            key={preset.focusMin}
+            role="radio"
+            label={t('focus.lengths.value', preset)}
+            isSelected={LENGTH_NAMES.every(
+              name => values[name] === preset[name],
+            )}
+            onPress={() => setTexts(formatLengths(preset))}
+          />
+        ))}
+      </View>
+      <View style={styles.fields}>
+        {LENGTH_NAMES.map(name => (
+          <View
+            key={name}
+            style={isLargeText ? styles.fullField : styles.halfField}
+          >
+            <TextField
+              label={t(`focus.lengths.${name}`)}
+              value={texts[name]}
+              error={getError(name)}
+              inputMode="numeric"
+              selectTextOnFocus
+              onChangeText={text => setTexts({ ...texts, [name]: text })}
+            />
+          </View>
+        ))}
+      </View>
+      {runningChain && (
+        <InlineMessage tone="info" message={t('focus.lengths.nextChain')} />
+      )}
+      <Card>
+        <CalendarSwitchRow />
+      </Card>
+      <CalendarNotice />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  halfField: { flexGrow: 1, flexBasis: '40%' },
+  fullField: { width: '100%' },
+});
