@@ -14,9 +14,9 @@ export const analytics = {
     limitReached: 'Limit reached',
     resetsAt: 'Resets at {{time}}',
     beforeReset: '{{duration}} before the reset',
-    pctAtReset: 'About {{pct}} used at the reset',
+    pctAtReset: 'About {{pct}} at the reset',
     unchanged: 'Still at {{pct}}, so there is nothing to predict.',
-    waitForReset: 'You can start again in {{duration}}.',
+    waitForReset: 'The window resets in {{duration}}.',
     basis_zero: 'based on this window',
     basis_one: 'based on 1 past window',
     basis_other: 'based on {{count}} past windows',
@@ -50,6 +50,8 @@ export const analytics = {
     needsCompanion: 'Costs need the Mac companion',
     needsCompanionDescription:
       'It counts tokens on your Mac. Pasted usage only has percents.',
+    pastedFootnote:
+      'Pasted percents have no cost. Costs need the Mac companion.',
     unpriced_one: 'The total leaves out 1 model',
     unpriced_other: 'The total leaves out {{count}} models',
     unpricedDescription: 'Add the missing prices',
@@ -65,7 +67,7 @@ export const analytics = {
   history: {
     title: 'Recent windows',
     limitHit: 'Limit hit',
-    empty: 'Windows appear here once they have reset.',
+    empty: 'No window has ended yet.',
     footnote: 'Each percent is the window’s last reading.',
     showMore: 'Show more',
   },

@@ -42,7 +42,8 @@ export function CostSection() {
   const unpricedCount = countedModels.filter(
     model => model.cost === null,
   ).length;
-  const hasOnlyPercents = week.models.length > 0 && countedModels.length === 0;
+  const hasPercentRow = countedModels.length < week.models.length;
+  const hasOnlyPercents = hasPercentRow && countedModels.length === 0;
   const openPairing = () => dispatch(sheetOpened({ name: 'pairing' }));
 
   if (firstWeekStart === null) {
@@ -51,6 +52,11 @@ export function CostSection() {
   return (
     <Section
       title={t('analytics.cost.title')}
+      footnote={
+        hasPercentRow && !hasOnlyPercents
+          ? t('analytics.cost.pastedFootnote')
+          : undefined
+      }
       accessory={
         <WeekPager
           label={formatWeekRange(week.weekStart, currentWeekStart)}
