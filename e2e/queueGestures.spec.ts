@@ -103,3 +103,23 @@ test('a vertical swipe on a row scrolls a long queue', async ({ page }) => {
 
   await expect(getButton(page, 'Idea 1')).not.toBeInViewport();
 });
+
+test('a drag reorders rows that were mounted after scrolling', async ({
+  page,
+}) => {
+  await openScenario(page, 'queue-2000');
+  await openTab(page, 'Queue');
+  const row = getButton(page, 'Idea 703');
+  await page.mouse.move(200, 400);
+  while ((await row.count()) === 0) {
+    await page.mouse.wheel(0, 300);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
+
+  await dragByTouch(page, page.getByTestId('drag-handle-item-703'), { y: 70 });
+
+  await expect(page.getByRole('button', { name: /^Idea [6-9]03$/ })).toHaveText(
+    ['Idea 603', 'Idea 803', 'Idea 703', 'Idea 903'],
+  );
+});

@@ -25,6 +25,7 @@ export function QueueList({ bottomInset }: { bottomInset: number }) {
       data={entries}
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
+      scrollIndicatorInsets={{ bottom: bottomInset }}
       initialNumToRender={14}
       windowSize={5}
       autoscrollThreshold={bottomInset}

@@ -29,8 +29,7 @@ export function QueueScreen() {
   const isEmpty = useAppSelector(
     state => selectQueuedItems(state).length === 0,
   );
-  const [toolbarHeight, setToolbarHeight] = useState(BUTTON_HEIGHT);
-  const toolbarBottom = tabBarTop + TOOLBAR_GAP;
+  const [toolbarHeight, setToolbarHeight] = useState(tabBarTop + BUTTON_HEIGHT);
   const openForm = () => dispatch(sheetOpened({ name: 'queueItem' }));
 
   return (
@@ -47,23 +46,25 @@ export function QueueScreen() {
       }
     >
       {isEmpty ? (
-        <EmptyState
-          icon="bulb-outline"
-          title={t('queue.empty.title')}
-          description={t('queue.empty.description')}
-        >
-          <Button label={t('queue.add')} icon="add" onPress={openForm} />
-        </EmptyState>
+        <View style={styles.empty}>
+          <EmptyState
+            icon="bulb-outline"
+            title={t('queue.empty.title')}
+            description={t('queue.empty.description')}
+          >
+            <Button label={t('queue.add')} icon="add" onPress={openForm} />
+          </EmptyState>
+        </View>
       ) : (
         <>
-          <QueueList bottomInset={toolbarBottom + toolbarHeight + GUTTER} />
+          <QueueList bottomInset={toolbarHeight + 2 * GUTTER} />
           <View
-            style={[styles.toolbar, { bottom: toolbarBottom }]}
+            style={[styles.toolbar, { paddingBottom: tabBarTop + TOOLBAR_GAP }]}
             onLayout={event =>
               setToolbarHeight(event.nativeEvent.layout.height)
             }
           >
-            <View style={styles.composeBacking}>
+            <View style={styles.compose}>
               <ComposeButton />
             </View>
             <CircleButton
@@ -114,20 +115,20 @@ function ComposeButton() {
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
+    empty: { flexGrow: 1, maxWidth: 330, alignSelf: 'center' },
     toolbar: {
       position: 'absolute',
-      left: GUTTER,
-      right: GUTTER,
+      left: 0,
+      right: 0,
+      bottom: 0,
       flexDirection: 'row',
       alignItems: 'center',
       gap: TOOLBAR_GAP,
-    },
-    // A disabled button is translucent, and the list would show through it.
-    composeBacking: {
-      flex: 1,
-      borderRadius: BUTTON_HEIGHT / 2,
-      borderCurve: 'continuous',
+      paddingHorizontal: GUTTER,
       backgroundColor: colors.background,
+      // Fades the list out above the buttons.
+      boxShadow: `0 -10px 12px 2px ${colors.background}`,
     },
+    compose: { flex: 1 },
   });
 }

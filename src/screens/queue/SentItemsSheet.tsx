@@ -78,14 +78,12 @@ function SentBatchHeader({ batch: { sentAt, items } }: { batch: SentBatch }) {
         <>
           <TextButton
             label={t('queue.actions.copyAll')}
-            color="accent"
             onPress={() =>
               dispatch(copyKickoffAgain(composeKickoffText(items, t)))
             }
           />
           <TextButton
             label={t('queue.actions.requeueAll')}
-            color="accent"
             onPress={() => dispatch(requeueItems(items))}
           />
         </>
@@ -134,7 +132,12 @@ function SentRow({ entry: { item, index, itemCount } }: { entry: ItemEntry }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: GUTTER },
-  header: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: GUTTER + 4 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    marginTop: 6,
+    paddingHorizontal: GUTTER + 4,
+  },
   title: { flexGrow: 1 },
   row: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 2 },
   texts: { gap: 3 },
