@@ -106,6 +106,17 @@ test('a second account brings the switcher to Home', async ({ page }) => {
   await expect(getRadio(page, /^Work/)).toContainText('Ready now');
 });
 
+test('a double tap on Delete account deletes nothing', async ({ page }) => {
+  await openScenario(page, 'pro-two-accounts');
+  await openTab(page, 'Settings');
+  await tapButton(page, 'Accounts, 2');
+  await tapButton(page, 'Work');
+
+  await getButton(page, 'Delete account').dblclick({ delay: 150 });
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Work');
+});
+
 test.describe('with motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 

@@ -16,7 +16,7 @@ import { useBatAnimation, type BatAnimation } from './useBatAnimation';
 const CROSS_FADE_TIMING = { duration: 400, reduceMotion: ReduceMotion.Never };
 const PARTICLE_BOUNDS: Bounds = [60, 70, 200, 160];
 
-/** Null with Reduce Motion, which has no poke reaction. */
+/** The ref stays null with Reduce Motion, which has no poke reaction. */
 export type LiveBatHandle = Pick<BatAnimation, 'startPoke'>;
 
 type LiveBatProps = BatProps & { ref: Ref<LiveBatHandle> };

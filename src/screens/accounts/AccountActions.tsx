@@ -1,30 +1,52 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { ConfirmationPrompt } from '../../components/sheet/ConfirmationPrompt';
 import type { Account } from '../../domain/accounts/accountSchema';
 import { useAppDispatch } from '../../hooks/useStore';
-import { makeDefaultAccount } from '../../store/accounts/accountThunks';
+import {
+  deleteAccount,
+  makeDefaultAccount,
+} from '../../store/accounts/accountThunks';
 
-type AccountActionsProps = {
-  account: Account;
-  isOnlyAccount: boolean;
-  onDelete: () => void;
-};
+type AccountActionsProps = { account: Account; isOnlyAccount: boolean };
 
+/** Make default, and Delete with its confirmation. */
 export function AccountActions({
-  account: { id, isDefault },
+  account,
   isOnlyAccount,
-  onDelete,
 }: AccountActionsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  if (isConfirmingDeletion) {
+    return (
+      <Card>
+        <ConfirmationPrompt
+          title={t('accounts.delete.title', { name: account.name })}
+          description={t('accounts.delete.description')}
+          confirmLabel={t('accounts.delete.confirm')}
+          onConfirm={() => dispatch(deleteAccount(account.id))}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      </Card>
+    );
+  }
   return (
     <Card>
       <ListRow
-        icon={isDefault ? 'star' : 'star-outline'}
-        label={t(isDefault ? 'accounts.isDefault' : 'accounts.makeDefault')}
+        icon={account.isDefault ? 'star' : 'star-outline'}
+        label={t(
+          account.isDefault ? 'accounts.isDefault' : 'accounts.makeDefault',
+        )}
         description={t('accounts.defaultDescription')}
-        onPress={isDefault ? undefined : () => dispatch(makeDefaultAccount(id))}
+        onPress={
+          account.isDefault
+            ? undefined
+            : () => dispatch(makeDefaultAccount(account.id))
+        }
       />
       <ListRow
         icon="trash-outline"
@@ -33,7 +55,9 @@ export function AccountActions({
         description={
           isOnlyAccount ? t('accounts.delete.lastAccount') : undefined
         }
-        onPress={isOnlyAccount ? undefined : onDelete}
+        onPress={
+          isOnlyAccount ? undefined : () => setIsConfirmingDeletion(true)
+        }
       />
     </Card>
   );

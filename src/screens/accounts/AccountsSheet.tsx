@@ -5,7 +5,6 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
-import { ConfirmationPrompt } from '../../components/sheet/ConfirmationPrompt';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
 import {
@@ -14,18 +13,13 @@ import {
 } from '../../domain/accounts/accountName';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectAccounts } from '../../store/accounts/accountSelectors';
-import { deleteAccount, saveAccount } from '../../store/accounts/accountThunks';
+import { saveAccount } from '../../store/accounts/accountThunks';
 import { AccountActions } from './AccountActions';
 
 /** The form's content. `accountId` is null for a new account. */
-type Draft = {
-  accountId: string | null;
-  name: string;
-  isSubmitted?: boolean;
-  isConfirmingDeletion?: boolean;
-};
+type Draft = { accountId: string | null; name: string; isSubmitted?: boolean };
 
-/** The list of accounts, and in its place the form of one. Each step returns the same Sheet, so it stays presented. */
+/** The list of accounts, and in its place the form of one. Both return the same Sheet, so it stays presented. */
 export function AccountsSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -59,22 +53,6 @@ export function AccountsSheet() {
           ))}
         </Card>
         <InlineMessage tone="info" message={t('accounts.description')} />
-      </Sheet>
-    );
-  }
-
-  if (editedAccount && draft.isConfirmingDeletion) {
-    return (
-      <Sheet title={t('accounts.delete.action')}>
-        <Card>
-          <ConfirmationPrompt
-            title={t('accounts.delete.title', { name: editedAccount.name })}
-            description={t('accounts.delete.description')}
-            confirmLabel={t('accounts.delete.confirm')}
-            onConfirm={() => dispatch(deleteAccount(editedAccount.id))}
-            onCancel={() => setDraft({ ...draft, isConfirmingDeletion: false })}
-          />
-        </Card>
       </Sheet>
     );
   }
@@ -120,7 +98,6 @@ export function AccountsSheet() {
         <AccountActions
           account={editedAccount}
           isOnlyAccount={accounts.length === 1}
-          onDelete={() => setDraft({ ...draft, isConfirmingDeletion: true })}
         />
       ) : (
         <InlineMessage tone="info" message={t('accounts.nameHint')} />

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { StillBat } from '../../components/bat/StillBat';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectAccounts } from '../../store/accounts/accountSelectors';
 import { openAccounts } from '../../store/accounts/accountThunks';
@@ -17,6 +18,7 @@ const BAT_WIDTH = 64;
 export function ProSection() {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isLargeText } = useResponsiveLayout();
   const dispatch = useAppDispatch();
   const { isPro, runningOperation, lastOutcome } = useAppSelector(
     state => state.pro,
@@ -34,11 +36,13 @@ export function ProSection() {
           label={t(isPro ? 'pro.title' : 'pro.status.upgrade')}
           description={t(isPro ? 'pro.status.owned' : 'pro.status.notOwned')}
           accessory={
-            <StillBat
-              faceId={isPro ? faceId : 'zar'}
-              pose="awake"
-              width={BAT_WIDTH}
-            />
+            !isLargeText && (
+              <StillBat
+                faceId={isPro ? faceId : 'zar'}
+                pose="awake"
+                width={BAT_WIDTH}
+              />
+            )
           }
           hasDisclosure={!isPro}
           onPress={
