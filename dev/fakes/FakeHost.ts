@@ -3,10 +3,19 @@ export type TextStorage = {
   setItem(key: string, value: string): void;
 };
 
+/** One device's access to the iCloud that all simulated devices share. */
+export type FakeCloud = {
+  storage: TextStorage;
+  notifyOtherDevices(): void;
+  subscribe(onChange: () => Promise<void>): () => void;
+};
+
 /** What the fakes run on: the browser in the preview, and memory in Jest. */
 export type FakeHost = {
+  deviceName: string;
   /** Outlives the app, as the phone's own state does. */
   deviceStorage: TextStorage;
+  cloud: FakeCloud;
   timeZone: string;
   createId: () => string;
   onError: (message: string, error: unknown) => void;

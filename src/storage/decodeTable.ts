@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import {
-  TABLE_SCHEMAS,
-  type RowOf,
-  type TableName,
-} from '../domain/tables/tables';
+import { parseJson, parseRow } from '../domain/tables/parseRow';
+import type { RowOf, TableName } from '../domain/tables/tables';
 
 export const TABLE_VERSION = 1;
 
@@ -29,18 +26,10 @@ export function decodeTable<Name extends TableName>(
     return { status: 'corrupt', rows: [] };
   }
   const rows = envelope.rows
-    .map(row => TABLE_SCHEMAS[name].safeParse(row).data)
-    .filter(row => row !== undefined) as RowOf<Name>[];
+    .map(row => parseRow(name, row))
+    .filter(row => row !== undefined);
   return {
     status: rows.length === envelope.rows.length ? 'valid' : 'corrupt',
     rows,
   };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -1,66 +1,74 @@
+import { getDeviceSettings } from '../settings/settings';
+import { stampRow, type RowChange } from '../sync/stampRow';
+import { eraseRow } from '../sync/tombstones';
+import { createTablesDraft } from './createTablesDraft';
 import type { Edit } from './edits';
-import type { Row } from './rowSchema';
-import type { TableName, Tables } from './tables';
+import { getContentFieldNames, type AnyRow } from './rowSchema';
+import type { Tables } from './tables';
 
-type StoredRow = Row & Record<string, unknown>;
-
-/**
- * Returns `tables` with `edits` applied and stamped with `now`. A table that no
- * edit changes keeps its identity, so it is neither written nor rendered again.
- */
+/** Returns `tables` with `edits` applied and stamped with `now`. */
 export function applyEdits(
   tables: Tables,
   edits: readonly Edit[],
   now: number,
 ): Tables {
-  const changedTables: Partial<Record<TableName, Record<string, StoredRow>>> =
-    {};
+  const { deviceId } = getDeviceSettings(tables);
+  const draft = createTablesDraft(tables);
   for (const edit of edits) {
-    const row: StoredRow | undefined = (changedTables[edit.table] ??
-      tables[edit.table])[edit.id];
-    const nextRow = applyEdit(row, edit, now);
-    if (nextRow === row) {
-      continue;
-    }
-    const table = (changedTables[edit.table] ??= { ...tables[edit.table] });
-    if (nextRow === undefined) {
-      delete table[edit.id];
-    } else {
-      table[edit.id] = nextRow;
-    }
+    const row = draft.getRow(edit.table, edit.id);
+    draft.setRow(edit.table, edit.id, applyEdit(row, edit, now, deviceId));
   }
-  return Object.keys(changedTables).length === 0
-    ? tables
-    : ({ ...tables, ...changedTables } as Tables);
+  return draft.getTables();
 }
 
 function applyEdit(
-  row: StoredRow | undefined,
+  row: AnyRow | undefined,
   edit: Edit,
   now: number,
-): StoredRow | undefined {
+  deviceId: string,
+): AnyRow | undefined {
+  function writeRow(change: RowChange): AnyRow {
+    return stampRow(edit.table, edit.id, row, change, now, deviceId);
+  }
+
+  if (edit.kind === 'insert') {
+    return writeRow({ kind: 'create', fields: getChangedFields({}, edit) });
+  }
+  if (edit.kind === 'purge') {
+    return undefined;
+  }
+  if (row === undefined || row.sync?.isErased) {
+    return row;
+  }
   switch (edit.kind) {
-    case 'insert':
-      return { ...edit.fields, id: edit.id, updatedAt: now, deletedAt: null };
-    case 'update':
-      return row && stampRow(row, edit.fields, now);
+    case 'update': {
+      const fields = getChangedFields(row, edit);
+      return Object.keys(fields).length === 0
+        ? row
+        : writeRow({ kind: 'content', fields });
+    }
     case 'delete':
-      return row && stampRow(row, { deletedAt: row.deletedAt ?? now }, now);
+      return row.deletedAt === null
+        ? writeRow({ kind: 'deletion', fields: { deletedAt: now } })
+        : row;
     case 'restore':
-      return row && stampRow(row, { deletedAt: null }, now);
-    case 'purge':
-      return undefined;
+      return row.deletedAt === null
+        ? row
+        : writeRow({ kind: 'deletion', fields: { deletedAt: null } });
+    case 'erase':
+      return row.deletedAt === null ? row : eraseRow(edit.table, row);
   }
 }
 
-/** Returns `row` with `fields` and a new `updatedAt`, or `row` itself if no field differs. */
-function stampRow(
-  row: StoredRow,
-  fields: Record<string, unknown>,
-  now: number,
-): StoredRow {
-  const isChanged = Object.keys(fields).some(
-    name => row[name] !== fields[name],
-  );
-  return isChanged ? { ...row, ...fields, updatedAt: now } : row;
+function getChangedFields(
+  previousFields: Record<string, unknown>,
+  { fields }: { fields: Record<string, unknown> },
+): Record<string, unknown> {
+  const changedFields: Record<string, unknown> = {};
+  for (const name of getContentFieldNames(fields)) {
+    if (fields[name] !== previousFields[name]) {
+      changedFields[name] = fields[name];
+    }
+  }
+  return changedFields;
 }

@@ -1,4 +1,4 @@
-import type { RowFields } from './rowSchema';
+import type { AnyRow, RowFields } from './rowSchema';
 import type { RowOf, TableName, Tables } from './tables';
 
 type Target = { table: TableName; id: string };
@@ -7,7 +7,7 @@ type Target = { table: TableName; id: string };
 export type Edit = Target &
   (
     | { kind: 'insert' | 'update'; fields: Record<string, unknown> }
-    | { kind: 'delete' | 'restore' | 'purge' }
+    | { kind: 'delete' | 'restore' | 'erase' | 'purge' }
   );
 
 /** What a domain function needs to create rows. */
@@ -51,7 +51,7 @@ export function upsertRow<Name extends TableName>(
   fields: RowFields<RowOf<Name>>,
 ): Edit[] {
   const row = tables[table][id];
-  if (row === undefined) {
+  if (row === undefined || row.sync?.isErased) {
     return [insertRow(table, id, fields)];
   }
   const update = updateRow(table, id, fields);
@@ -71,12 +71,14 @@ function invertEdit(tables: Tables, edit: Edit): Edit[] {
       return [deleteRow(table, id)];
     case 'delete':
       return [restoreRow(table, id)];
+    case 'erase':
     case 'purge':
       return [];
     case 'update': {
-      const previousFields = Object.entries(tables[table][id] ?? {}).filter(
-        ([name, value]) => name in edit.fields && edit.fields[name] !== value,
-      );
+      const row: AnyRow | undefined = tables[table][id];
+      const previousFields = Object.keys(edit.fields)
+        .filter(name => row !== undefined && row[name] !== edit.fields[name])
+        .map(name => [name, row[name]]);
       return [{ ...edit, fields: Object.fromEntries(previousFields) }];
     }
   }

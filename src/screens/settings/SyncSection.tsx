@@ -1,3 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { InlineMessage } from '../../components/InlineMessage';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsPro } from '../../store/pro/proSlice';
+import { selectDeviceSettings } from '../../store/settings/settingsSelectors';
+import {
+  selectIsSyncEnabled,
+  selectSyncState,
+} from '../../store/sync/syncSelectors';
+import {
+  syncRequested,
+  syncRestartRequested,
+} from '../../store/sync/syncSlice';
+import { setSyncOn } from '../../store/sync/syncThunks';
+import { DeleteCloudDataRow } from './DeleteCloudDataRow';
+import { SyncStatusRow } from './SyncStatusRow';
+
 export function SyncSection() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
+  const isOn = useAppSelector(state => selectDeviceSettings(state).syncOn);
+  const isEnabled = useAppSelector(selectIsSyncEnabled);
+  const problem = useAppSelector(state => state.sync.problem);
+  const { userId, skippedCount } = useAppSelector(selectSyncState);
+  const isPaused = problem === 'different_user' || problem === 'cloud_deleted';
+  const lockedDescription = t(isOn ? 'sync.pausedWithoutPro' : 'sync.locked');
+
+  return (
+    <Section title={t('sync.title')} footnote={t('sync.footnote')}>
+      <Card>
+        <SwitchRow
+          icon={isPro ? 'cloud-outline' : 'lock-closed-outline'}
+          label={t('sync.toggle')}
+          description={isPro ? t('sync.toggleDescription') : lockedDescription}
+          isOn={isOn}
+          onChange={syncOn => dispatch(setSyncOn(syncOn))}
+        />
+        {isEnabled && <SyncStatusRow />}
+        {isEnabled && !isPaused && (
+          <ListRow
+            icon="sync-outline"
+            label={t('sync.syncNow')}
+            onPress={() => dispatch(syncRequested())}
+          />
+        )}
+        {isEnabled && isPaused && (
+          <ListRow
+            icon="cloud-upload-outline"
+            label={t(`sync.restart.${problem}`)}
+            onPress={() => dispatch(syncRestartRequested())}
+          />
+        )}
+        {userId !== null && !isPaused && <DeleteCloudDataRow />}
+      </Card>
+      {isEnabled && skippedCount > 0 && (
+        <InlineMessage
+          tone="warning"
+          message={t('sync.status.skipped', { count: skippedCount })}
+        />
+      )}
+    </Section>
+  );
 }

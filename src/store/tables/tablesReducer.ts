@@ -5,6 +5,9 @@ import { EMPTY_TABLES, type Tables } from '../../domain/tables/tables';
 
 export const tablesLoaded = createAction<Tables>('tables/loaded');
 
+/** The sync engine merged pulled rows into the current tables, or flagged pushed ones. */
+export const tablesSynced = createAction<Tables>('tables/synced');
+
 export const editsCommitted = createAction<{
   edits: readonly Edit[];
   now: number;
@@ -15,7 +18,7 @@ export function tablesReducer(
   tables: Tables = EMPTY_TABLES,
   action: UnknownAction,
 ): Tables {
-  if (tablesLoaded.match(action)) {
+  if (tablesLoaded.match(action) || tablesSynced.match(action)) {
     return action.payload;
   }
   if (editsCommitted.match(action)) {

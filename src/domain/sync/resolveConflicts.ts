@@ -1,0 +1,27 @@
+import { applyEdits } from '../tables/applyEdits';
+import type { Edit } from '../tables/edits';
+import { deleteOrphanRows } from '../tables/orphanRows';
+import type { Tables } from '../tables/tables';
+import {
+  dropUntouchedAccount,
+  ensureSingleDefaultAccount,
+} from './accountConflicts';
+import { mergeOverlappingWindows } from './windowConflicts';
+
+/** Restores the rules that span several rows, which merging row by row can break. */
+export function resolveConflicts(
+  mergedTables: Tables,
+  defaultAccountName: string,
+  now: number,
+): Tables {
+  const steps: ((tables: Tables) => Edit[])[] = [
+    tables => dropUntouchedAccount(tables, defaultAccountName),
+    tables => ensureSingleDefaultAccount(tables, defaultAccountName, now),
+    tables => mergeOverlappingWindows(tables, now),
+    tables => deleteOrphanRows(tables),
+  ];
+  return steps.reduce(
+    (tables, getEdits) => applyEdits(tables, getEdits(tables), now),
+    mergedTables,
+  );
+}

@@ -1,0 +1,75 @@
+import { createTablesDraft } from '../tables/createTablesDraft';
+import type { AnyRow, Row } from '../tables/rowSchema';
+import type { Table, TableName, Tables } from '../tables/tables';
+import { getRowClocks, toSyncMetadata } from './rowClocks';
+import { SYNCED_TABLE_NAMES } from './syncedTables';
+
+/** The state of one row, as it is pushed or pulled. */
+export type Change = { table: TableName; row: AnyRow };
+
+export function setSentFlag(
+  table: TableName,
+  row: AnyRow,
+  isSent: boolean,
+): AnyRow {
+  const sync = toSyncMetadata(getRowClocks(table, row));
+  if (row.sync?.isErased) {
+    sync.isErased = true;
+  }
+  if (isSent) {
+    sync.isSent = true;
+  }
+  return { ...row, sync };
+}
+
+// A table is immutable, so it is scanned once per table object.
+const unsentRowsByTable = new WeakMap<Table<Row>, readonly Row[]>();
+
+function getUnsentRows(table: Table<Row>): readonly Row[] {
+  let rows = unsentRowsByTable.get(table);
+  if (rows === undefined) {
+    rows = Object.values(table).filter(row => !row.sync?.isSent);
+    unsentRowsByTable.set(table, rows);
+  }
+  return rows;
+}
+
+/** Returns the rows that iCloud lacks, parents first. */
+export function getUnsentChanges(tables: Tables): Change[] {
+  return SYNCED_TABLE_NAMES.flatMap(table =>
+    getUnsentRows(tables[table]).map(row => ({ table, row })),
+  );
+}
+
+export function countUnsentRows(tables: Tables): number {
+  return SYNCED_TABLE_NAMES.reduce(
+    (count, name) => count + getUnsentRows(tables[name]).length,
+    0,
+  );
+}
+
+/** Flags the rows of `changes` as sent. A row that was edited during the push stays unsent. */
+export function markChangesSent(
+  tables: Tables,
+  changes: readonly Change[],
+): Tables {
+  const draft = createTablesDraft(tables);
+  for (const { table, row } of changes) {
+    if (draft.getRow(table, row.id) === row) {
+      draft.setRow(table, row.id, setSentFlag(table, row, true));
+    }
+  }
+  return draft.getTables();
+}
+
+export function markAllRowsUnsent(tables: Tables): Tables {
+  const draft = createTablesDraft(tables);
+  for (const table of SYNCED_TABLE_NAMES) {
+    for (const row of Object.values<Row>(tables[table])) {
+      if (row.sync?.isSent) {
+        draft.setRow(table, row.id, setSentFlag(table, row, false));
+      }
+    }
+  }
+  return draft.getTables();
+}

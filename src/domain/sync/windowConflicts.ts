@@ -1,0 +1,68 @@
+import { deleteRow, updateRow, type Edit } from '../tables/edits';
+import { getLiveRows, type Tables } from '../tables/tables';
+import type { UsageWindow } from '../usageWindow/usageWindowSchema';
+import { getAccountWindows, isStaleWindow } from '../usageWindow/windowState';
+
+const END_BASIS_RANKS: Record<UsageWindow['endBasis'], number> = {
+  exact: 0,
+  start: 1,
+  approximate: 2,
+  estimate: 3,
+};
+
+/** Sorts the most reliable end first: among manual starts the earliest, otherwise the newest. */
+function compareReliability(a: UsageWindow, b: UsageWindow): number {
+  return (
+    END_BASIS_RANKS[a.endBasis] - END_BASIS_RANKS[b.endBasis] ||
+    (a.endBasis === 'start' ? a.start - b.start : b.endSetAt - a.endSetAt) ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
+
+/** Leaves one running window per account where several devices each recorded one. */
+export function mergeOverlappingWindows(tables: Tables, now: number): Edit[] {
+  return getLiveRows(tables.accounts).flatMap(account => {
+    const candidates = getAccountWindows(tables.usageWindows, account.id)
+      .filter(row => row.end > now && !isStaleWindow(row, now))
+      .sort(compareReliability);
+    const winner = candidates[0];
+    const windows = candidates.filter(
+      row => row.start < winner.end && winner.start < row.end,
+    );
+    return windows.length > 1 ? mergeWindows(tables, winner, windows) : [];
+  });
+}
+
+/**
+ * Gives the times of `winner` and the newest percent to the window with the lowest id,
+ * and deletes the others. An id never changes, so two devices that rank `windows`
+ * differently still keep the same row instead of deleting each other's winner.
+ */
+function mergeWindows(
+  tables: Tables,
+  { start, end, source, endBasis, endSetAt }: UsageWindow,
+  windows: readonly UsageWindow[],
+): Edit[] {
+  const [keptId, ...deletedIds] = windows.map(row => row.id).sort();
+  const { sessionPct, pctSource, pctReadAt, isPctEstimated } = windows.reduce(
+    (newest, row) =>
+      (row.pctReadAt ?? 0) > (newest.pctReadAt ?? 0) ? row : newest,
+  );
+  return [
+    updateRow('usageWindows', keptId, {
+      start,
+      end,
+      source,
+      endBasis,
+      endSetAt,
+      sessionPct,
+      pctSource,
+      pctReadAt,
+      isPctEstimated,
+    }),
+    ...deletedIds.map(id => deleteRow('usageWindows', id)),
+    ...getLiveRows(tables.burnSamples)
+      .filter(sample => deletedIds.includes(sample.windowId))
+      .map(({ id }) => updateRow('burnSamples', id, { windowId: keptId })),
+  ];
+}

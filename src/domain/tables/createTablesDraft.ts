@@ -1,0 +1,40 @@
+import type { AnyRow } from './rowSchema';
+import type { TableName, Tables } from './tables';
+
+export type TablesDraft = {
+  getRow(name: TableName, id: string): AnyRow | undefined;
+  /** An undefined `row` removes the row. */
+  setRow(name: TableName, id: string, row: AnyRow | undefined): void;
+  getTables(): Tables;
+};
+
+/**
+ * Collects changes to `tables`, copying each table at most once. An unchanged
+ * table keeps its identity, so it is neither written nor rendered again.
+ */
+export function createTablesDraft(tables: Tables): TablesDraft {
+  const changedTables: Partial<Record<TableName, Record<string, AnyRow>>> = {};
+
+  function getRow(name: TableName, id: string): AnyRow | undefined {
+    return (changedTables[name] ?? tables[name])[id];
+  }
+
+  return {
+    getRow,
+    setRow(name, id, row) {
+      if (row === getRow(name, id)) {
+        return;
+      }
+      const table = (changedTables[name] ??= { ...tables[name] });
+      if (row === undefined) {
+        delete table[id];
+      } else {
+        table[id] = row;
+      }
+    },
+    getTables: () =>
+      Object.keys(changedTables).length === 0
+        ? tables
+        : ({ ...tables, ...changedTables } as Tables),
+  };
+}
