@@ -58,6 +58,10 @@ function updateClocks(
   if (change.kind === 'deletion') {
     return { ...clocks, deleteClock: clock };
   }
+  // Pruning computes `finalRate` from rows that may be outdated, so it must not beat an edit.
+  if (Object.keys(change.fields).every(name => name === 'finalRate')) {
+    return clocks;
+  }
   if (MERGE_POLICIES[table] === 'row') {
     return { ...clocks, clock };
   }

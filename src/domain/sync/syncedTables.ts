@@ -6,7 +6,7 @@ export const MERGE_POLICIES: Record<TableName, 'field' | 'row' | 'local'> = {
   usageWindows: 'row',
   weeklyLimits: 'row',
   burnSamples: 'row',
-  costArchives: 'row',
+  costArchives: 'local',
   modelUsage: 'row',
   modelPrices: 'row',
   resetPlans: 'row',
