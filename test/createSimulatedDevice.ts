@@ -37,7 +37,11 @@ export async function createSimulatedDevice(host, deviceId, getNow) {
     const { tables, recoveredTableNames } = await loadTables(repo);
     recoveredTableNames.forEach(name => host.onError(`${name} is corrupt`));
     const current = { tables, isAlive: true };
-    current.save = createTableWriter(killableRepo, tables, () => current.tables);
+    current.save = createTableWriter(
+      killableRepo,
+      tables,
+      () => current.tables,
+    );
     current.engine = createSyncEngine({
       replica: {
         getTables: () => current.tables,

@@ -1,8 +1,5 @@
 import { grantPro } from '../dev/scenarios/grantPro';
-import {
-  buildDeviceSettings,
-  buildRow,
-} from '../dev/scenarios/rowBuilders';
+import { buildDeviceSettings, buildRow } from '../dev/scenarios/rowBuilders';
 import { getLiveRows } from '../src/domain/tables/tables';
 import { syncRequested } from '../src/store/sync/syncSlice';
 import { commitEdits } from '../src/store/tables/tableThunks';

@@ -185,17 +185,27 @@ test(
         clockOffsetsArbitrary,
         fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
         async (clockOffsetHours, steps) => {
-          const { devices, history } = await runHistory(clockOffsetHours, steps);
+          const { devices, history } = await runHistory(
+            clockOffsetHours,
+            steps,
+          );
 
           expectConvergence(devices);
           const { accounts, queueItems } = devices[0].getTables();
           const isNotRestored = id => !history.restoredIds.has(id);
           expect(
-            getLiveRows(queueItems).map(row => row.id).filter(isNotRestored).sort(),
+            getLiveRows(queueItems)
+              .map(row => row.id)
+              .filter(isNotRestored)
+              .sort(),
           ).toEqual(
-            [...history.addedIds].filter(id => !history.deletedIds.has(id)).sort(),
+            [...history.addedIds]
+              .filter(id => !history.deletedIds.has(id))
+              .sort(),
           );
-          expect(getLiveRows(accounts).filter(row => row.isDefault)).toHaveLength(1);
+          expect(
+            getLiveRows(accounts).filter(row => row.isDefault),
+          ).toHaveLength(1);
         },
       ),
       { seed: 20270113, numRuns: HISTORY_COUNT },

@@ -28,7 +28,8 @@ import {
   launchSyncDevice,
 } from '../../test/syncDevices';
 
-const addItem = (id = 'item') => insertRow('queueItems', id, buildQueueFields());
+const addItem = (id = 'item') =>
+  insertRow('queueItems', id, buildQueueFields());
 const launchPhone = options =>
   launchSyncDevice('phone', createMemoryCloud(), options);
 const countRuns = ({ database }) =>
@@ -101,8 +102,8 @@ describe('the gate', () => {
 
 describe('retrying', () => {
   test('the delay doubles after each failure', async () => {
-    jest.spyOn(Math, 'random').mockReturnValue(0);
     const phone = await launchPhone();
+    jest.spyOn(Math, 'random').mockReturnValue(0);
     phone.setOffline(true);
     await phone.commit(addItem());
     const retrySeconds = [];
@@ -119,8 +120,8 @@ describe('retrying', () => {
   });
 
   test('jitter lengthens the delay', async () => {
-    jest.spyOn(Math, 'random').mockReturnValue(0.5);
     const phone = await launchPhone();
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
     phone.setOffline(true);
     const startTimer = jest.spyOn(phone.services.clock, 'startTimer');
 
@@ -220,7 +221,10 @@ describe('pulling', () => {
     await phone.services.syncStore.push([
       { key: 'truncated', payload: payload.slice(0, 40) },
       { key: 'newer', payload: payload.replace('"version":1', '"version":2') },
-      { key: 'local', payload: payload.replace('queueItems', 'deviceSettings') },
+      {
+        key: 'local',
+        payload: payload.replace('queueItems', 'deviceSettings'),
+      },
       buildRecord('invalid', buildQueueRow('invalid', { status: 'lost' })),
       buildRecord('reserved', buildQueueRow('constructor')),
       buildRecord('valid', buildQueueRow('valid')),
@@ -283,7 +287,9 @@ describe('pulling', () => {
     await deliverNotification();
 
     expect(phone.getPendingAlerts()).toHaveLength(2);
-    expect(phone.host.deviceStorage.getItem('batnap.usageWindows')).toContain(id);
+    expect(phone.host.deviceStorage.getItem('batnap.usageWindows')).toContain(
+      id,
+    );
   });
 });
 

@@ -11,6 +11,7 @@ import {
   updateDeviceSettings,
   updateSettings,
 } from '../../src/domain/settings/settings';
+import { encodeChange } from '../../src/domain/sync/changeCodec';
 import {
   deleteRow,
   insertRow,
@@ -247,10 +248,15 @@ describe('accounts', () => {
   });
 
   test('a window that arrives before its account survives a restart', async () => {
-    const end = parseTime('14:00');
-    const { ipad } = await launchDevicePair({
-      usageWindows: [buildUsageWindow({ end, accountId: 'later' })],
+    const { phone, ipad } = await launchDevicePair();
+    const row = buildUsageWindow({
+      end: parseTime('14:00'),
+      accountId: 'later',
     });
+    await phone.services.syncStore.push([
+      { key: row.id, payload: encodeChange({ table: 'usageWindows', row }) },
+    ]);
+    await ipad.sync();
 
     const { tables } = (await restartStore(ipad.host)).store.getState();
 
@@ -270,10 +276,26 @@ describe('overlapping running windows', () => {
   }
 
   test.each([
-    ['the newest exact reading', ['15:00', 'exact', '11:50'], ['14:00', 'exact', '11:00']],
-    ['an exact reading over a manual start', ['15:00', 'exact', '10:30'], ['14:00', 'start', '11:00']],
-    ['the earliest manual start', ['14:00', 'start', '11:00'], ['15:00', 'start', '11:30']],
-    ['a manual start over a desktop estimate', ['15:00', 'start', '10:00'], ['14:00', 'estimate', '11:55']],
+    [
+      'the newest exact reading',
+      ['15:00', 'exact', '11:50'],
+      ['14:00', 'exact', '11:00'],
+    ],
+    [
+      'an exact reading over a manual start',
+      ['15:00', 'exact', '10:30'],
+      ['14:00', 'start', '11:00'],
+    ],
+    [
+      'the earliest manual start',
+      ['14:00', 'start', '11:00'],
+      ['15:00', 'start', '11:30'],
+    ],
+    [
+      'a manual start over a desktop estimate',
+      ['15:00', 'start', '10:00'],
+      ['14:00', 'estimate', '11:55'],
+    ],
   ])('%s wins', async (_title, winner, loser) => {
     const { phone, ipad, editOffline } = await launchDevicePair(ONE_ACCOUNT);
 
@@ -345,7 +367,9 @@ describe('what is sent', () => {
     const { phone } = await launchDevicePair({
       ...ONE_ACCOUNT,
       usageWindows: [buildUsageWindow({ end: parseTime('14:00') })],
-      burnSamples: [{ ...buildRow('sample'), windowId: 'window-1', at, pct: 5 }],
+      burnSamples: [
+        { ...buildRow('sample'), windowId: 'window-1', at, pct: 5 },
+      ],
     });
 
     await phone.advanceClock(31 * DAY_MS);
@@ -366,7 +390,9 @@ describe('what is sent', () => {
         updateRow('usageWindows', 'window-1', { sessionPct: 90 }),
       );
       await ipad.advanceClock(8 * DAY_MS);
-      await ipad.commit(updateRow('usageWindows', 'window-1', { finalRate: 3 }));
+      await ipad.commit(
+        updateRow('usageWindows', 'window-1', { finalRate: 3 }),
+      );
     });
 
     expectRows([phone, ipad], 'usageWindows', [{ sessionPct: 90 }]);

@@ -1,27 +1,22 @@
 import type { FocusSession } from '../focus/focusSessionSchema';
 import { isFocusSessionFolded } from '../focus/focusTotals';
+import { isPastRetention } from '../retention/isPastRetention';
 import { createTablesDraft } from '../tables/createTablesDraft';
 import type { AnyRow } from '../tables/rowSchema';
 import type { TableName, Tables } from '../tables/tables';
 import { mergeChanges } from './mergeChanges';
 import type { Change } from './unsentRows';
 
-/** Returns true if pruning removes `row`. A tombstone never expires. */
+/** Returns true if pruning removes `row`. */
 function isRowExpired(
   tables: Tables,
   table: TableName,
   row: AnyRow,
-  _now: number,
+  now: number,
 ): boolean {
-  if (row.deletedAt !== null) {
-    return false;
-  }
-  switch (table) {
-    case 'focusSessions':
-      return isFocusSessionFolded(tables.focusTotals, row as FocusSession);
-    default:
-      return false;
-  }
+  return table === 'focusSessions' && row.deletedAt === null
+    ? isFocusSessionFolded(tables.focusTotals, row as FocusSession)
+    : isPastRetention(table, row, now);
 }
 
 /** Merges `changes`, except those that would bring back a pruned row. */

@@ -29,7 +29,7 @@ export function stampRow(
     ...(change.kind === 'create' ? undefined : previousRow),
     ...change.fields,
     id,
-    updatedAt: now,
+    updatedAt: Math.max(now, previousRow?.updatedAt ?? now),
   };
   // Creating the settings row is not a write of its defaults; see `getRowClocks`.
   const isNewSettingsRow = table === 'settings' && previousRow === undefined;

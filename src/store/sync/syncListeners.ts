@@ -63,7 +63,7 @@ export function startSyncListeners(context: ListenerContext): void {
     clock,
     appVersion,
     logger,
-    getRandom: Math.random,
+    getRandom: () => Math.random(),
     canStartTimer: () => selectIsForeground(getState()),
     onStatusChange: status => dispatch(syncStatusChanged(status)),
   });
