@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { App } from '../App';
 import { createAppStore, type AppStore } from '../src/store/createAppStore';
+import { applyBrowserWorkarounds } from './applyBrowserWorkarounds';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserHost } from './createBrowserHost';
 import {
@@ -30,10 +30,7 @@ declare global {
 export async function startPreview(
   parameters: URLSearchParams,
 ): Promise<ReactElement> {
-  // react-native-web lacks this method, and the sheet's text input calls it on blur.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-  });
+  applyBrowserWorkarounds();
 
   if (parameters.has('fontScale')) {
     simulateFontScale(Number(parameters.get('fontScale')));

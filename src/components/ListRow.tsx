@@ -13,6 +13,7 @@ export type ListRowProps = {
   description?: string;
   icon?: IconName;
   color?: ColorName;
+  iconColor?: ColorName;
   value?: string;
   accessory?: ReactNode;
   /** Shows a chevron, for a row that opens a sheet. */
@@ -27,6 +28,7 @@ export function ListRow({
   description,
   icon,
   color,
+  iconColor = color,
   value,
   accessory,
   hasDisclosure,
@@ -35,7 +37,7 @@ export function ListRow({
   const styles = useStyles(createStyles);
   const content = (
     <>
-      {icon && <Icon name={icon} color={color} />}
+      {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.labels}>
         <AppText color={color} numberOfLines={labelLineCount}>
           {label}

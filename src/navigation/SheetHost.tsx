@@ -1,8 +1,8 @@
 import { useState, type ComponentType } from 'react';
-import { SheetPresentationContext } from '../components/sheet/SheetPresentationContext';
+import { SheetModal } from '../components/sheet/SheetModal';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { sheetDismissed, type OpenSheet } from '../store/ui/uiSlice';
-import { SHEET_COMPONENTS } from './sheetComponents';
+import { LIST_SHEET_NAMES, SHEET_COMPONENTS } from './sheetComponents';
 
 /** Renders the store's open sheet, and keeps a closed one mounted until it has animated out. */
 export function SheetHost() {
@@ -22,15 +22,14 @@ export function SheetHost() {
   return mountedSheets.map(({ key, request: { name, ...props } }) => {
     const SheetComponent = SHEET_COMPONENTS[name] as ComponentType<object>;
     return (
-      <SheetPresentationContext
+      <SheetModal
         key={key}
-        value={{
-          isOpen: key === openSheet?.key,
-          onDismissed: () => handleDismissed(key),
-        }}
+        isOpen={key === openSheet?.key}
+        isList={LIST_SHEET_NAMES.includes(name)}
+        onDismissed={() => handleDismissed(key)}
       >
         <SheetComponent {...props} />
-      </SheetPresentationContext>
+      </SheetModal>
     );
   });
 }

@@ -39,3 +39,9 @@ export const SHEET_COMPONENTS: {
   start: StartSheet,
   startRefusal: StartRefusalSheet,
 };
+
+/** The sheets whose content is a virtualized list. */
+export const LIST_SHEET_NAMES: readonly SheetName[] = [
+  'focusLink',
+  'sentItems',
+];

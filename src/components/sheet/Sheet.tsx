@@ -12,7 +12,6 @@ import { useStyles } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { SpringPressable } from '../SpringPressable';
-import { SheetModal } from './SheetModal';
 import { SheetPresentationContext } from './SheetPresentationContext';
 
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 4;
@@ -23,8 +22,6 @@ type SheetProps = PropsWithChildren<{
   headerAccessory?: ReactNode;
   /** Stays in view above the keyboard. It holds the primary button. */
   footer?: ReactNode;
-  /** Pass true when `children` is a BottomSheetFlatList. The sheet then has its full height. */
-  isList?: boolean;
 }>;
 
 /** A sheet with a title, scrolling content and a pinned footer, as tall as its content. */
@@ -32,13 +29,12 @@ export function Sheet({
   title,
   headerAccessory,
   footer,
-  isList = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { isOpen } = useRequiredContext(
+  const { isOpen, isList } = useRequiredContext(
     SheetPresentationContext,
     'SheetPresentationContext',
   );
@@ -56,49 +52,47 @@ export function Sheet({
   );
 
   return (
-    <SheetModal isFullHeight={isList}>
-      <View
-        role="dialog"
-        aria-label={title}
-        aria-modal={isOpen}
-        aria-hidden={!isOpen}
-        onAccessibilityEscape={closeSheet}
-        style={[styles.sheet, !isOpen && styles.inert]}
-      >
-        <View style={[styles.bar, styles.header]}>
-          <AppText
-            variant="title"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {headerAccessory}
-          <SpringPressable
-            aria-label={t('common.close')}
-            onPress={closeSheet}
-            style={styles.closeButton}
-          >
-            <Icon name="close" size={22} color="textMuted" />
-          </SpringPressable>
-        </View>
-        {isList ? (
-          content
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {content}
-          </BottomSheetScrollView>
-        )}
-        <View
-          style={[styles.bar, styles.footer, { paddingBottom: bottomInset }]}
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={closeSheet}
+      style={[styles.sheet, !isOpen && styles.inert]}
+    >
+      <View style={[styles.bar, styles.header]}>
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
         >
-          {footer}
-        </View>
+          {title}
+        </AppText>
+        {headerAccessory}
+        <SpringPressable
+          aria-label={t('common.close')}
+          onPress={closeSheet}
+          style={styles.closeButton}
+        >
+          <Icon name="close" size={22} color="textMuted" />
+        </SpringPressable>
       </View>
-    </SheetModal>
+      {isList ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {content}
+        </BottomSheetScrollView>
+      )}
+      <View
+        style={[styles.bar, styles.footer, { paddingBottom: bottomInset }]}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </View>
   );
 }
 

@@ -6,25 +6,36 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import type { Colors } from '../../theme/colors';
 import { SHEET_RADIUS } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
-import { SheetPresentationContext } from './SheetPresentationContext';
+import {
+  SheetPresentationContext,
+  type SheetPresentation,
+} from './SheetPresentationContext';
 
 const MAX_SHEET_WIDTH = 600;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
-type SheetModalProps = PropsWithChildren<{ isFullHeight: boolean }>;
+type SheetModalProps = PropsWithChildren<
+  SheetPresentation & {
+    /** Called once the sheet has left the screen, also after a drag or a tap on the backdrop. */
+    onDismissed: () => void;
+  }
+>;
 
-/** The bottom sheet itself. It is presented while SheetHost says that it is open. */
-export function SheetModal({ isFullHeight, children }: SheetModalProps) {
+/**
+ * The bottom sheet around a Sheet. Its children pass through a portal one commit late,
+ * so the state of a text input must live inside `children`, or typed characters are lost.
+ */
+export function SheetModal({
+  isOpen,
+  isList,
+  onDismissed,
+  children,
+}: SheetModalProps) {
   const styles = useStyles(createStyles);
-  const { isOpen, onDismissed } = useRequiredContext(
-    SheetPresentationContext,
-    'SheetPresentationContext',
-  );
   const { topInset } = useResponsiveLayout();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -46,8 +57,8 @@ export function SheetModal({ isFullHeight, children }: SheetModalProps) {
       accessibilityLabel={null}
       accessibilityRole={null}
       stackBehavior="push"
-      enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isList}
+      snapPoints={isList ? FULL_HEIGHT_SNAP_POINTS : undefined}
       // Only the handle drags, so picker wheels and text areas keep their own gestures.
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
@@ -59,7 +70,9 @@ export function SheetModal({ isFullHeight, children }: SheetModalProps) {
       handleIndicatorStyle={styles.handle}
       onDismiss={onDismissed}
     >
-      {children}
+      <SheetPresentationContext value={{ isOpen, isList }}>
+        {children}
+      </SheetPresentationContext>
     </BottomSheetModal>
   );
 }

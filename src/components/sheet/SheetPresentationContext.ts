@@ -3,8 +3,8 @@ import { createContext } from 'react';
 export type SheetPresentation = {
   /** False while the sheet animates out. */
   isOpen: boolean;
-  /** Called once the sheet has left the screen, also after a drag or a tap on the backdrop. */
-  onDismissed: () => void;
+  /** True if the content is a BottomSheetFlatList. The sheet then has its full height. */
+  isList: boolean;
 };
 
 export const SheetPresentationContext = createContext<SheetPresentation | null>(

@@ -1,0 +1,14 @@
+import { TextInput } from 'react-native';
+
+export function applyBrowserWorkarounds(): void {
+  // react-native-web lacks this method, and the sheet's text input calls it on blur.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+
+  // Focusing an input of a sheet that is still sliding in would scroll the sheet's container.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
+    focus.call(this, { ...options, preventScroll: true });
+  };
+}
