@@ -20,13 +20,13 @@ export const focus = {
     aroundEvents_other: 'Fitted around {{count}} events',
     partialOnly: 'You can still focus until the reset.',
     noFocus: 'Your calendar leaves no room for a focus.',
-    stopsAtReset: 'Breaks are automatic, and it stops at the reset.',
+    stopsAtReset: 'The chain stops when your window resets.',
     noWindow: 'No window is running.',
   },
   timeline: {
     untilReset: 'Until the reset',
     untilLimit: 'Until the chain ends',
-    summary: 'Plan until {{time}}. Whole focuses: {{focusCount}}.',
+    summary: 'Timeline until {{time}}. Whole focuses: {{focusCount}}.',
     summaryEvent: 'Event from {{start}} to {{end}}.',
   },
   phase: {
@@ -52,7 +52,7 @@ export const focus = {
     longBreakMin: 'Long break (minutes)',
     longEvery: 'Focuses per round',
     presets: 'Presets',
-    invalid: 'Enter a whole number from {{min}} to {{max}}.',
+    invalid: 'Use a whole number, {{min}} to {{max}}.',
     nextChain: 'The running chain keeps its lengths. These apply to the next.',
   },
   link: {
@@ -74,7 +74,7 @@ export const focus = {
   },
   calendar: {
     toggle: 'Fit around my calendar',
-    description: 'Reads only when your events start and end',
+    description: 'Reads event times only',
     denied:
       'Calendar access is off, so focuses aren’t fitted around your events.',
     allow: 'Allow',
@@ -87,6 +87,7 @@ export const focus = {
     reset: 'Your window reset at {{time}}.',
     limit: 'The chain ended at {{time}}.',
     stopped: 'The chain stopped at {{time}}.',
+    timeline: 'This chain',
     focused: 'Focused',
     done: 'Done',
   },

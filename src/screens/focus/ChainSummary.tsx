@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { FocusChain } from '../../domain/focus/focusChainSchema';
+import { filterBusyBlocks } from '../../domain/focus/focusPlan';
 import { countDoneFocuses } from '../../domain/focus/phases';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { formatClockTime, formatDuration } from '../../domain/time/formatTime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { dismissChainSummary } from '../../store/focus/focusThunks';
+import { ChainTimeline } from './ChainTimeline';
 import { FocusHeadline } from './FocusHeadline';
 import { StatPair } from './StatPair';
 import { useFocusStats } from './useFocusStats';
@@ -32,6 +34,18 @@ export function ChainSummary({ chain }: { chain: FocusChain }) {
         })}
       />
       <Card>
+        {endedAt > chain.start && (
+          <ChainTimeline
+            title={t('focus.summary.timeline')}
+            chain={{ ...chain, end: endedAt }}
+            phases={chain.finishedPhases}
+            busyBlocks={filterBusyBlocks(
+              chain.busyBlocks,
+              chain.start,
+              endedAt,
+            )}
+          />
+        )}
         <StatPair
           stats={[
             {

@@ -19,6 +19,8 @@ type ChainTimelineProps = {
   busyBlocks: readonly BusyBlock[];
   /** The phases are filled up to this instant. Omit it for a plan, which is filled throughout. */
   elapsedUntil?: number;
+  /** Replaces the title that names the chain's end. */
+  title?: string;
 };
 
 /** The chain from its start to its end, with the calendar's events. */
@@ -27,6 +29,7 @@ export function ChainTimeline({
   phases,
   busyBlocks,
   elapsedUntil = chain.end,
+  title,
 }: ChainTimelineProps) {
   const { t } = useTranslation();
   const timeFormat = useAppSelector(selectTimeFormat);
@@ -47,9 +50,12 @@ export function ChainTimeline({
     <View accessible role="img" aria-label={summary} style={styles.timeline}>
       <View style={styles.header}>
         <AppText isBold>
-          {chain.isEndAtReset
-            ? t('focus.timeline.untilReset')
-            : t('focus.timeline.untilLimit')}
+          {title ??
+            t(
+              chain.isEndAtReset
+                ? 'focus.timeline.untilReset'
+                : 'focus.timeline.untilLimit',
+            )}
         </AppText>
         <AppText variant="caption" color="textMuted" isTabular>
           {formatTime(chain.end)}

@@ -8,7 +8,7 @@ import { selectFaceId } from '../../store/pro/proSelectors';
 
 /** In a shorter window the bat would push the primary button out of view. */
 const BAT_MIN_WINDOW_HEIGHT = 800;
-const BAT_WIDTH_RATIO = 0.17;
+const BAT_WIDTH_RATIO = 0.22;
 
 type FocusHeadlineProps = { pose: BatPose; title: string; description: string };
 

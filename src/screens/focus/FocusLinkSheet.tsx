@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -24,13 +24,15 @@ export function FocusLinkSheet() {
   const dispatch = useAppDispatch();
   const queueItems = useAppSelector(state => state.tables.queueItems);
   const items = useMemo(() => getQueuedItems(queueItems), [queueItems]);
+  // An item that was sent while linked can still be unlinked.
+  const [wasLinked] = useState(useAppSelector(selectLinkedItem) !== null);
 
   function handleOpenQueue(): void {
     dispatch(sheetClosed());
     dispatch(openTab('Queue'));
   }
 
-  if (items.length === 0) {
+  if (items.length === 0 && !wasLinked) {
     return (
       <Sheet
         title={t('focus.link.title')}
