@@ -1,0 +1,2 @@
+// The entry point of the Mac app's bundle. Its exports become the global `BatnapCompanion`.
+export { openScanner } from './scanner/openScanner';
