@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
+import { installLayoutMeasurement } from './installLayoutMeasurement';
 
 export function applyBrowserWorkarounds(): void {
+  installLayoutMeasurement();
   // react-native-web lacks this method, and the sheet's text input calls it on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
