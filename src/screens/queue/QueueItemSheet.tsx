@@ -10,6 +10,7 @@ import {
   countCharacters,
   MAX_TEXT_LENGTH,
 } from '../../domain/queue/queueItemForm';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch } from '../../hooks/useStore';
 import { discardDraft } from '../../store/queue/queueFormThunks';
 import { deleteItem } from '../../store/queue/queueThunks';
@@ -24,6 +25,7 @@ const COUNTER_MIN_LENGTH = 0.9 * MAX_TEXT_LENGTH;
 export function QueueItemSheet(request: SheetProps<'queueItem'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isLargeText } = useResponsiveLayout();
   const form = useQueueItemForm(request);
   const textInputRef = useRef<TextInput>(null);
   const { original, draftId, isDraftRestored } = form.source;
@@ -47,6 +49,7 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
     dispatch(deleteItem(itemId));
   }
 
+  const saveButton = <Button label={t('common.save')} onPress={handleSave} />;
   const secondaryButton =
     original === null ? (
       <Button
@@ -75,11 +78,13 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
           />
         )
       }
+      // With large text and the keyboard, two pinned buttons would leave no room for a field.
       footer={
-        <ButtonPair
-          secondary={secondaryButton}
-          primary={<Button label={t('common.save')} onPress={handleSave} />}
-        />
+        isLargeText ? (
+          saveButton
+        ) : (
+          <ButtonPair secondary={secondaryButton} primary={saveButton} />
+        )
       }
     >
       <TextField
@@ -96,6 +101,7 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
         style={styles.text}
       />
       <ProjectFields form={form} />
+      {isLargeText && secondaryButton}
     </Sheet>
   );
 }

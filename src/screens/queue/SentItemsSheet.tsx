@@ -31,7 +31,7 @@ export function SentItemsSheet() {
     [batches],
   );
   return (
-    <Sheet title={t('queue.sent.title')} isList>
+    <Sheet title={t('queue.sent.title')}>
       <BottomSheetFlatList
         data={entries}
         keyExtractor={getEntryKey}
