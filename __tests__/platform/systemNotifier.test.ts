@@ -36,3 +36,24 @@ test('cancelAll cancels only the alerts of the account', async () => {
 
   expect(NativeNotifier.cancel).toHaveBeenCalledWith(['a:reset']);
 });
+
+test.each([
+  ['a:heads-up', {}, 'batnap://home?account=a', null],
+  [
+    'a:reset',
+    { hasStartAction: true },
+    'batnap://home?account=a',
+    'batnap://start?account=a',
+  ],
+  ['a:focus:end', { link: 'batnap://focus' }, 'batnap://focus', null],
+  ['test', {}, null, null],
+])('passes the links of %s', async (id, options, tapLink, startLink) => {
+  NativeNotifier.getAuthorizationStatus.mockResolvedValue(2);
+
+  await systemNotifier.schedule(id, 1000, 'Title', 'Body', options);
+
+  expect(NativeNotifier.schedule.mock.lastCall.slice(-2)).toEqual([
+    tapLink,
+    startLink,
+  ]);
+});

@@ -4,7 +4,7 @@ import {
   selectCurrentAccount,
   selectUnlockedAccounts,
 } from '../accounts/accountSelectors';
-import { changeDeviceSettings } from '../settings/settingsThunks';
+import { switchAccount } from '../accounts/accountThunks';
 import type { AppThunk } from '../storeTypes';
 import { openTab } from '../ui/openTab';
 import {
@@ -36,8 +36,7 @@ function showAccount(accountId: string | null): AppThunk<boolean> {
     if (!selectUnlockedAccounts(state).some(({ id }) => id === accountId)) {
       return false;
     }
-    dispatch(sheetClosed());
-    dispatch(changeDeviceSettings({ selectedAccountId: accountId }));
+    dispatch(switchAccount(accountId));
     return true;
   };
 }
