@@ -2,13 +2,21 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/durations';
 import { getTableKey } from '../../src/storage/createRepo';
 import type { Scenario } from './applyScenario';
 import { buildPastedWindow, buildUsageWindow } from './rowBuilders';
+import { buildWeeklyLimit, getNextMonday } from './weekRowBuilders';
 
 export const WINDOW_SCENARIOS: Record<string, Scenario> = {
   fresh: () => ({ accounts: [] }),
   started: now => ({
     usageWindows: [buildUsageWindow({ end: now + 4 * HOUR_MS })],
   }),
-  active: now => ({
+  active: (now, services) => ({
+    weeklyLimits: [
+      buildWeeklyLimit({
+        pct: 18,
+        resetsAt: getNextMonday(services),
+        readAt: now - 12 * MINUTE_MS,
+      }),
+    ],
     usageWindows: [
       buildPastedWindow(
         now + 154 * MINUTE_MS + 8 * SECOND_MS,
@@ -22,7 +30,14 @@ export const WINDOW_SCENARIOS: Record<string, Scenario> = {
       buildUsageWindow({ end: now + 15 * MINUTE_MS + 10 * SECOND_MS }),
     ],
   }),
-  nearing: now => ({
+  nearing: (now, services) => ({
+    weeklyLimits: [
+      buildWeeklyLimit({
+        pct: 27,
+        resetsAt: getNextMonday(services),
+        readAt: now - 4 * MINUTE_MS,
+      }),
+    ],
     usageWindows: [
       buildPastedWindow(
         now + 11 * MINUTE_MS + 2 * SECOND_MS,

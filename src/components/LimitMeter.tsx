@@ -16,27 +16,43 @@ const LEVEL_COLORS: Record<UsageLevel, ColorName> = {
   exhausted: 'danger',
 };
 
+/** A leading and a trailing caption. */
+export type CaptionLine = [string, string?];
+
 type LimitMeterProps = {
   title: string;
   /** Percent used, or null if unknown. */
   pct: number | null;
-  /** Lines under the bar, each a leading and a trailing caption. */
-  captions: [string, string?][];
+  /** Shows the percent with "~". */
+  isEstimated?: boolean;
+  /** A tick on the bar, with the text that VoiceOver reads for it. */
+  mark?: { pct: number; label: string } | null;
+  captions: CaptionLine[];
 };
 
 /** A row of a Card: a limit's name, percent, bar and captions. */
-export function LimitMeter({ title, pct, captions }: LimitMeterProps) {
+export function LimitMeter({
+  title,
+  pct,
+  isEstimated,
+  mark,
+  captions,
+}: LimitMeterProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const color = useColors()[LEVEL_COLORS[getUsageLevel(pct)]];
+  const pctText =
+    pct === null
+      ? t('common.limit.unknown')
+      : `${isEstimated ? '~' : ''}${formatPct(pct)}`;
   const spokenPct =
     pct === null
       ? t('common.limit.spokenUnknown')
-      : `${formatPct(pct)} ${t('common.limit.used')}`;
+      : `${pctText} ${t('common.limit.used')}`;
   return (
     <View
       accessible
-      aria-label={[title, spokenPct, ...captions.flat()]
+      aria-label={[title, spokenPct, ...captions.flat(), mark?.label]
         .filter(Boolean)
         .join(', ')}
       style={styles.meter}
@@ -46,7 +62,7 @@ export function LimitMeter({ title, pct, captions }: LimitMeterProps) {
           {title}
         </AppText>
         <AppText variant="body" isBold isTabular>
-          {pct === null ? t('common.limit.unknown') : formatPct(pct)}
+          {pctText}
           {pct !== null && (
             <AppText
               variant="caption"
@@ -63,15 +79,18 @@ export function LimitMeter({ title, pct, captions }: LimitMeterProps) {
             { width: `${pct ?? 0}%`, backgroundColor: color },
           ]}
         />
+        {mark && <View style={[styles.mark, { left: `${mark.pct}%` }]} />}
       </View>
       {captions.map(([leading, trailing], index) => (
         <View key={index} style={styles.line}>
           <AppText variant="caption" color="textMuted">
             {leading}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {trailing}
-          </AppText>
+          {trailing !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {trailing}
+            </AppText>
+          )}
         </View>
       ))}
     </View>
@@ -93,6 +112,15 @@ function createStyles(colors: Colors) {
       height: 8,
       borderRadius: PILL_RADIUS,
       backgroundColor: colors.surfaceMuted,
+    },
+    mark: {
+      position: 'absolute',
+      top: -3,
+      width: 2,
+      height: 14,
+      marginLeft: -1,
+      borderRadius: 1,
+      backgroundColor: colors.text,
     },
     fill: { height: '100%', borderRadius: PILL_RADIUS },
   });

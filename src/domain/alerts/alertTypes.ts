@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Account } from '../accounts/accountSchema';
+import { getQueuedItems } from '../queue/queuedItems';
 import type { Tables } from '../tables/tables';
 import type { TimeFormat } from '../time/formatTime';
 
@@ -36,4 +37,13 @@ export function addAccountName(
   return accounts.length > 1
     ? t('alerts.titleWithAccount', { title, account: account.name })
     : title;
+}
+
+/** Returns `body`, followed by the number of queued ideas if there are any. */
+export function addQueuedCount(
+  body: string,
+  { tables, t }: AlertState,
+): string {
+  const count = getQueuedItems(tables.queueItems).length;
+  return count === 0 ? body : `${body} ${t('alerts.queued', { count })}`;
 }

@@ -1,6 +1,8 @@
 import type { AlertState, ScheduledAlert } from './alertTypes';
 import { buildBurnAlerts } from './burnAlerts';
 import { buildFocusAlerts } from './focusAlerts';
+import { buildPlanAlerts } from './planAlerts';
+import { buildWeeklyAlerts } from './weeklyAlerts';
 import { buildWindowAlerts } from './windowAlerts';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -13,9 +15,13 @@ export function buildAlertSchedule(
 ): ScheduledAlert[] {
   const limitAlerts = state.accounts.flatMap(account => [
     ...buildWindowAlerts(state, account),
+    ...buildWeeklyAlerts(state, account, now),
     ...buildBurnAlerts(state, account),
   ]);
-  return [limitAlerts, buildFocusAlerts(state, now)]
+  const planAlerts = state.accounts.flatMap(account =>
+    buildPlanAlerts(state, account, now),
+  );
+  return [limitAlerts, buildFocusAlerts(state, now), planAlerts]
     .flatMap(alerts =>
       alerts
         .filter(alert => alert.fireAt > now)

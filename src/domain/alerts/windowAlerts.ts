@@ -1,12 +1,39 @@
 import type { Account } from '../accounts/accountSchema';
 import { getDeviceSettings } from '../settings/settings';
+import { getLiveRow } from '../tables/tables';
 import { formatClockTime } from '../time/formatTime';
 import { getLatestWindow, HEADS_UP_LEAD_MS } from '../usageWindow/windowState';
+import { formatBlockedReset } from '../weeklyLimit/formatBlockedReset';
+import { isWeekExhausted } from '../weeklyLimit/weekStatus';
 import {
   addAccountName,
+  addQueuedCount,
   type AlertState,
   type ScheduledAlert,
 } from './alertTypes';
+
+function buildResetAlert(
+  state: AlertState,
+  account: Account,
+  end: number,
+): ScheduledAlert {
+  const { tables, timeFormat, t } = state;
+  const weeklyLimit = getLiveRow(tables.weeklyLimits, account.id);
+  const isBlocked = isWeekExhausted(weeklyLimit, end);
+  const title = t(
+    isBlocked ? 'alerts.reset.blockedTitle' : 'alerts.reset.title',
+  );
+  return {
+    id: `${account.id}:reset`,
+    fireAt: end,
+    title: addAccountName(title, account, state),
+    body: isBlocked
+      ? formatBlockedReset(weeklyLimit?.resetsAt ?? null, timeFormat, t)
+      : addQueuedCount(t('alerts.reset.body'), state),
+    isTimeSensitive: !isBlocked,
+    hasStartAction: !isBlocked,
+  };
+}
 
 /** Returns the heads-up and the reset alert of the account's latest window. */
 export function buildWindowAlerts(
@@ -32,13 +59,7 @@ export function buildWindowAlerts(
     });
   }
   if (resetAlert) {
-    alerts.push({
-      id: `${account.id}:reset`,
-      fireAt: usageWindow.end,
-      title: addAccountName(t('alerts.reset.title'), account, state),
-      body: t('alerts.reset.body'),
-      isTimeSensitive: true,
-    });
+    alerts.push(buildResetAlert(state, account, usageWindow.end));
   }
   return alerts;
 }

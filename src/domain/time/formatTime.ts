@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { moment } from './moment';
+import { getWallDate } from './wallClock';
 
 export type TimeFormat = { timeZone: string; is24Hour: boolean };
 
@@ -19,6 +20,25 @@ export function formatWeekdayTime(
 ): string {
   const weekday = moment.tz(instant, timeFormat.timeZone).format('ddd');
   return `${weekday} ${formatClockTime(instant, timeFormat)}`;
+}
+
+/** Formats `instant` as "today 3:15 PM", "tomorrow 3:15 PM", "Mon 9:00 AM" or "Jan 4, 9:00 AM". */
+export function formatDayTime(
+  instant: number,
+  now: number,
+  timeFormat: TimeFormat,
+  t: TFunction,
+): string {
+  const { timeZone } = timeFormat;
+  const time = formatClockTime(instant, timeFormat);
+  const dayOffset =
+    (getWallDate(instant, timeZone) - getWallDate(now, timeZone)) / DAY_MS;
+  if (dayOffset === 0 || dayOffset === 1) {
+    return t(dayOffset === 0 ? 'week.today' : 'week.tomorrow', { time });
+  }
+  return dayOffset > 0 && dayOffset < 7
+    ? formatWeekdayTime(instant, timeFormat)
+    : `${moment.tz(instant, timeZone).format('MMM D')}, ${time}`;
 }
 
 /** Formats `totalSeconds` as "2:34:08". */

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../time/durations';
+import type { Source } from '../usageWindow/usageWindowSchema';
 import { WINDOW_DURATION_MS } from '../usageWindow/windowState';
 
 export type LimitReading = {
@@ -24,6 +25,13 @@ export type UsageReading = {
   models: ModelReading[];
 };
 
+/** Whose limits were read, from where and when. */
+export type ReadingOrigin = {
+  accountId: string;
+  source: Source;
+  readAt: number;
+};
+
 /** Assistants round the printed reset, so it can be slightly more than 5 hours ahead. */
 export const MAX_SESSION_LEAD_MS = WINDOW_DURATION_MS + 10 * MINUTE_MS;
 
@@ -36,5 +44,22 @@ export function isSessionStale(
   return (
     resetsAt !== null &&
     (resetsAt <= now || resetsAt - now > MAX_SESSION_LEAD_MS)
+  );
+}
+
+/** Returns true if `session` gives no sign of a running window: no reset and no usage. */
+export function isSessionUnused({ pct, resetsAt }: LimitReading): boolean {
+  return resetsAt === null && (pct === null || pct === 0);
+}
+
+/** Returns true if the reset of `reading` is approximate and agrees with `instant`. */
+export function isWithinTolerance(
+  { resetsAt, resetToleranceMs }: LimitReading,
+  instant: number,
+): boolean {
+  return (
+    resetsAt !== null &&
+    resetToleranceMs !== undefined &&
+    Math.abs(resetsAt - instant) <= resetToleranceMs
   );
 }

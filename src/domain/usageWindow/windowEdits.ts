@@ -1,3 +1,4 @@
+import { recordBurnSample } from '../burn/recordBurnSample';
 import {
   deleteRow,
   insertRow,
@@ -11,6 +12,7 @@ import type { UsageWindow } from './usageWindowSchema';
 import {
   getAccountWindows,
   getRunningWindow,
+  isStaleWindow,
   WINDOW_DURATION_MS,
 } from './windowState';
 
@@ -108,19 +110,23 @@ export function setWindowEnd(
   ];
 }
 
-/** Sets the percent of `usageWindow` to a typed value; null makes it unknown. */
+/** Sets the percent of `usageWindow` to a typed value, which is also a sample; null makes it unknown. */
 export function setWindowPct(
+  tables: Tables,
   usageWindow: UsageWindow,
   pct: number | null,
-  now: number,
+  context: EditContext,
 ): Edit[] {
-  return [
-    updateRow('usageWindows', usageWindow.id, {
-      sessionPct: pct,
-      pctSource: pct === null ? null : 'manual',
-      pctReadAt: pct === null ? null : now,
-    }),
-  ];
+  const { id } = usageWindow;
+  const update = updateRow('usageWindows', id, {
+    sessionPct: pct,
+    pctSource: pct === null ? null : 'manual',
+    pctReadAt: pct === null ? null : context.now,
+    isPctEstimated: false,
+  });
+  return pct === null || isStaleWindow(usageWindow, context.now)
+    ? [update]
+    : [update, ...recordBurnSample(tables, id, pct, context)];
 }
 
 /** Ends the account's other windows at `start`, and deletes those that begin at or after it. */

@@ -67,16 +67,24 @@ export function isStaleWindow(usageWindow: UsageWindow, now: number): boolean {
   return usageWindow.source === 'paste' && usageWindow.start > now;
 }
 
+/** Returns the account's window that ends after `now`, running or stale, or null. */
+export function getUnendedWindow(
+  usageWindows: Table<UsageWindow>,
+  accountId: string,
+  now: number,
+): UsageWindow | null {
+  const usageWindow = getLatestWindow(usageWindows, accountId);
+  return usageWindow !== null && now < usageWindow.end ? usageWindow : null;
+}
+
 /** Returns the account's window that is running at `now`, or null. A stale window is not running. */
 export function getRunningWindow(
   usageWindows: Table<UsageWindow>,
   accountId: string,
   now: number,
 ): UsageWindow | null {
-  const usageWindow = getLatestWindow(usageWindows, accountId);
-  return usageWindow !== null &&
-    now < usageWindow.end &&
-    !isStaleWindow(usageWindow, now)
+  const usageWindow = getUnendedWindow(usageWindows, accountId, now);
+  return usageWindow !== null && !isStaleWindow(usageWindow, now)
     ? usageWindow
     : null;
 }

@@ -10,10 +10,18 @@ export type WeekStatus = {
 
 /** Returns the week at `now`. At the reset the percent becomes unknown and the reset advances by whole weeks. */
 export function getWeekStatus(
-  { pct, resetsAt }: WeeklyLimit,
+  { pct, resetsAt, readAt }: WeeklyLimit,
   now: number,
 ): WeekStatus {
-  if (resetsAt === null || now < resetsAt) {
+  if (resetsAt === null) {
+    // The reset is unknown, but it has passed a week after the reading.
+    return {
+      pct: now - readAt < WEEK_MS ? pct : null,
+      resetsAt,
+      isResetEstimated: false,
+    };
+  }
+  if (now < resetsAt) {
     return { pct, resetsAt, isResetEstimated: false };
   }
   const weekCount = Math.floor((now - resetsAt) / WEEK_MS) + 1;

@@ -8,8 +8,10 @@ export const weeklyLimitSchema = rowSchema.extend({
   accountId: idSchema,
   pct: pctSchema.nullable(),
   resetsAt: instantSchema.nullable(),
-  /** True if `resetsAt` was given only in whole hours or days. */
+  /** True if `resetsAt` was given only in whole hours or days, or was extrapolated. */
   isResetApproximate: z.boolean(),
+  /** True if the pasted text had no session row, as on a plan with only a weekly limit. */
+  isWeeklyOnly: z.boolean().optional(),
   source: sourceSchema,
   readAt: instantSchema,
 });

@@ -4,7 +4,22 @@ export const alerts = {
     title: '15 minutes to go',
     body: 'Your window resets at {{time}}.',
   },
-  reset: { title: 'The bat is awake', body: 'Your window has reset.' },
+  reset: {
+    title: 'The bat is awake',
+    body: 'Your window has reset.',
+    blockedTitle: 'Still waiting for the week',
+  },
+  queued_one: '1 idea is waiting in your queue.',
+  queued_other: '{{count}} ideas are waiting in your queue.',
+  weekly: {
+    title: 'A new week',
+    body: 'Your weekly limit has reset.',
+    estimatedBody: 'Your weekly limit should reset about now.',
+  },
+  plan: {
+    title: 'Time to send a first message',
+    body: 'Send one now, and your window resets at {{time}}.',
+  },
   test: {
     title: 'Test alert',
     body: 'This is how Batnap wakes you at a reset.',

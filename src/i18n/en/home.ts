@@ -1,8 +1,11 @@
 export const home = {
   pose: { asleep: 'Asleep', stirring: 'Stirring', awake: 'Awake' },
   bat: { label: 'Bat, {{pose}}', hint: 'Pokes the bat' },
-  resetsAt: '{{pose}} · resets at ',
-
+  resets: { at: '{{pose}} · resets at ', around: '{{pose}} · resets around ' },
+  availableAgain: {
+    at: 'Available again at ',
+    around: 'Available again around ',
+  },
   idle: {
     title: 'No window running',
     description:
@@ -16,6 +19,7 @@ export const home = {
   almostUsedUp: 'Almost used up',
   limitReached: 'Limit reached',
   startedAt: 'Started at {{time}}',
+  maybeOld: 'This paste may be old',
   noPct: 'No percent yet',
   source: {
     manual: 'Entered {{age}}',

@@ -4,6 +4,10 @@ export const settings = {
     headsUp: '15-minute heads-up',
     resetAlert: 'Reset alert',
     resetAlertDescription: 'Comes through during a Focus',
+    weeklyAlert: 'Weekly reset alert',
+    burnAlert: 'Running-out warning',
+    burnAlertDescription: 'When your pace won’t last until the reset',
+    burnAlertLocked: 'Pro · When your pace won’t last until the reset',
     sendTest: 'Send test alert',
   },
   theme: {

@@ -19,6 +19,9 @@ export const usageWindow = {
   },
   edit: {
     title: 'Edit window',
+    titleWithoutWindow: 'Edit usage',
+    setTime: 'Set time',
+    endMissing: 'Set the reset time to save this percent.',
     resetTime: 'Resets at',
     pct: 'Percent used',
     pctPlaceholder: 'Unknown',
@@ -30,7 +33,7 @@ export const usageWindow = {
   },
   toast: {
     started: 'Started · resets at {{time}}',
-    edited: 'Window updated',
+    edited: 'Usage updated',
     discarded: 'Window discarded',
   },
 } as const;

@@ -2,111 +2,153 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { Sheet } from '../../components/sheet/Sheet';
-import { TextField } from '../../components/TextField';
-import { TimePicker } from '../../components/TimePicker';
-import {
-  findNearestOccurrence,
-  getTimeOfDay,
-} from '../../domain/time/timeOfDay';
 import { parsePctInput } from '../../domain/usageWindow/percent';
 import { validateEndTime } from '../../domain/usageWindow/windowEdits';
-import { WINDOW_DURATION_MS } from '../../domain/usageWindow/windowState';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useNow } from '../../hooks/useTimedSelector';
-import { selectTimeFormat } from '../../store/environment/environmentSlice';
-import { selectLatestWindow } from '../../store/usageWindow/windowSelectors';
+import { validateWeekReset } from '../../domain/weeklyLimit/weekEdits';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useNow, useTimedSelector } from '../../hooks/useTimedSelector';
+import { selectWeekStatus } from '../../store/usageWindow/weekSelectors';
+import { clearWeek } from '../../store/usageWindow/weekThunks';
+import { selectUnendedWindow } from '../../store/usageWindow/windowSelectors';
 import {
   discardWindow,
   editCurrentWindow,
 } from '../../store/usageWindow/windowThunks';
+import { PctField } from './PctField';
+import { WeekResetField, WindowResetField } from './ResetField';
+
+/** An untouched field, whose `text` is undefined, is valid and changes nothing. */
+function parsePctField(text: string | undefined): {
+  ok: boolean;
+  pct?: number | null;
+} {
+  return text === undefined ? { ok: true } : parsePctInput(text);
+}
 
 export function EditWindowSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const now = useNow();
-  const { timeZone } = useAppSelector(selectTimeFormat);
-  // The form keeps showing the window that it opened with, also after Discard.
-  const [usageWindow] = useState(useAppSelector(selectLatestWindow));
+  // The form keeps showing the values that it opened with, also after Save or Discard.
+  const [usageWindow] = useState(useTimedSelector(selectUnendedWindow));
+  const [week] = useState(useTimedSelector(selectWeekStatus));
   const [end, setEnd] = useState<number>();
   const [pctText, setPctText] = useState<string>();
-  const endError = end === undefined ? null : validateEndTime(end, now);
-  const pctInput =
-    pctText === undefined
-      ? { ok: true as const, pct: undefined }
-      : parsePctInput(pctText);
+  const [weekResetsAt, setWeekResetsAt] = useState<number>();
+  const [weekPctText, setWeekPctText] = useState<string>();
 
-  function handleEndChange(value: number): void {
-    setEnd(
-      findNearestOccurrence(
-        getTimeOfDay(value, timeZone),
-        now + WINDOW_DURATION_MS / 2,
-        timeZone,
-      ),
-    );
-  }
+  const pctInput = parsePctField(pctText);
+  const weekPctInput = parsePctField(weekPctText);
+  const isEndMissing =
+    usageWindow === null &&
+    end === undefined &&
+    typeof pctInput.pct === 'number';
+  const isValid =
+    pctInput.ok &&
+    weekPctInput.ok &&
+    !isEndMissing &&
+    (end === undefined || validateEndTime(end, now) === null) &&
+    (weekResetsAt === undefined ||
+      validateWeekReset(weekResetsAt, now) === null);
 
   function handleSave(): void {
-    if (pctInput.ok) {
-      dispatch(editCurrentWindow({ end, pct: pctInput.pct }));
-    }
+    dispatch(
+      editCurrentWindow({
+        end,
+        pct: pctInput.pct,
+        week: { pct: weekPctInput.pct, resetsAt: weekResetsAt },
+      }),
+    );
   }
 
   return (
     <Sheet
-      title={t('usageWindow.edit.title')}
+      title={t(
+        usageWindow
+          ? 'usageWindow.edit.title'
+          : 'usageWindow.edit.titleWithoutWindow',
+      )}
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={endError !== null || !pctInput.ok}
+          isDisabled={!isValid}
           onPress={handleSave}
         />
       }
     >
-      <Card>
-        <ListRow
-          label={t('usageWindow.edit.resetTime')}
-          accessory={
-            <TimePicker
-              mode="compact"
-              label={t('usageWindow.edit.resetTime')}
-              value={end ?? usageWindow?.end ?? now}
-              onChange={handleEndChange}
-            />
-          }
+      <Section
+        title={t('home.thisWindow')}
+        accessory={
+          <Chip
+            label={t('usageWindow.edit.hitLimit')}
+            onPress={() => setPctText('100')}
+          />
+        }
+      >
+        <WindowResetField
+          storedValue={usageWindow?.end ?? null}
+          pickedValue={end}
+          onChange={setEnd}
         />
-      </Card>
-      {endError && (
-        <InlineMessage
-          tone="error"
-          message={t(`usageWindow.edit.${endError}`)}
-        />
-      )}
-      <TextField
-        label={t('usageWindow.edit.pct')}
-        placeholder={t('usageWindow.edit.pctPlaceholder')}
-        inputMode="decimal"
-        value={pctText ?? String(usageWindow?.sessionPct ?? '')}
-        onChangeText={setPctText}
-        error={pctInput.ok ? null : t('usageWindow.edit.pctError')}
-      />
-      <Card>
-        <ListRow
-          icon="hand-left-outline"
-          label={t('usageWindow.edit.hitLimit')}
-          onPress={() => setPctText('100')}
-        />
-        {usageWindow && (
-          <ListRow
-            icon="trash-outline"
-            color="danger"
-            label={t('usageWindow.edit.discard')}
-            onPress={() => dispatch(discardWindow(usageWindow.id))}
+        {isEndMissing && (
+          <InlineMessage
+            tone="warning"
+            message={t('usageWindow.edit.endMissing')}
           />
         )}
-      </Card>
+        <PctField
+          label={t('usageWindow.edit.pct')}
+          text={pctText ?? String(usageWindow?.sessionPct ?? '')}
+          isValid={pctInput.ok}
+          onChangeText={setPctText}
+        />
+      </Section>
+      <Section
+        title={t('week.title')}
+        accessory={
+          <Chip
+            label={t('week.edit.hitLimit')}
+            onPress={() => setWeekPctText('100')}
+          />
+        }
+      >
+        <WeekResetField
+          storedValue={week?.resetsAt ?? null}
+          pickedValue={weekResetsAt}
+          onChange={setWeekResetsAt}
+        />
+        <PctField
+          label={t('week.edit.pct')}
+          text={weekPctText ?? String(week?.pct ?? '')}
+          isValid={weekPctInput.ok}
+          onChangeText={setWeekPctText}
+        />
+      </Section>
+      {(usageWindow || week) && (
+        <Card>
+          {usageWindow && (
+            <ListRow
+              icon="trash-outline"
+              color="danger"
+              label={t('usageWindow.edit.discard')}
+              onPress={() => dispatch(discardWindow(usageWindow.id))}
+            />
+          )}
+          {week && (
+            <ListRow
+              icon="close-circle-outline"
+              color="danger"
+              label={t('week.edit.clear')}
+              onPress={() => dispatch(clearWeek())}
+            />
+          )}
+        </Card>
+      )}
     </Sheet>
   );
 }

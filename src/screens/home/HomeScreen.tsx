@@ -1,23 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
 import { CircleButton } from '../../components/CircleButton';
 import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedBanner';
 import { Screen } from '../../components/Screen';
 import { POSE_BY_WINDOW_STATE } from '../../domain/usageWindow/windowState';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTimedSelector } from '../../hooks/useTimedSelector';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import {
+  selectIsWeeklyOnly,
+  selectModelPercents,
+  selectWeekStatus,
+} from '../../store/usageWindow/weekSelectors';
+import {
   selectRunningWindow,
+  selectUnendedWindow,
   selectWindowState,
 } from '../../store/usageWindow/windowSelectors';
+import { PlanResetRow } from '../planReset/PlanResetRow';
 import { AccountTitle } from './AccountTitle';
 import { BatStage } from './BatStage';
 import { FocusChainCard } from './FocusChainCard';
 import { HomeActions } from './HomeActions';
 import { KickoffCard } from './KickoffCard';
 import { UsageCard } from './UsageCard';
+import { WeekHeadline } from './WeekHeadline';
 import { WindowHeadline } from './WindowHeadline';
 
 const TWO_COLUMN_MAX_WIDTH = 1000;
@@ -27,7 +36,14 @@ export function HomeScreen() {
   const dispatch = useAppDispatch();
   const { isWide } = useResponsiveLayout();
   const windowState = useTimedSelector(selectWindowState);
-  const runningWindow = useTimedSelector(selectRunningWindow);
+  const usageWindow = useTimedSelector(selectUnendedWindow);
+  const isRunning = useTimedSelector(selectRunningWindow) !== null;
+  const week = useTimedSelector(selectWeekStatus);
+  const hasModels = useTimedSelector(selectModelPercents).length > 0;
+  const isWeeklyOnly = useAppSelector(selectIsWeeklyOnly);
+  const hasWeek = week !== null || hasModels;
+  const isWeekLeading = week !== null && (week.pct === 100 || isWeeklyOnly);
+  const isWaitingForStart = !isRunning && !isWeekLeading;
 
   return (
     <Screen
@@ -41,10 +57,14 @@ export function HomeScreen() {
         />
       }
       rightButton={
-        runningWindow && (
+        (usageWindow || hasWeek) && (
           <CircleButton
             icon="create-outline"
-            label={t('usageWindow.edit.title')}
+            label={t(
+              usageWindow
+                ? 'usageWindow.edit.title'
+                : 'usageWindow.edit.titleWithoutWindow',
+            )}
             onPress={() => dispatch(sheetOpened({ name: 'editWindow' }))}
           />
         )
@@ -54,13 +74,30 @@ export function HomeScreen() {
       <View style={[styles.columns, isWide && styles.twoColumns]}>
         <View style={[styles.mascot, isWide && styles.column]}>
           <BatStage pose={POSE_BY_WINDOW_STATE[windowState]} />
-          <WindowHeadline windowState={windowState} />
+          {isWeekLeading ? (
+            <WeekHeadline
+              week={week}
+              usageWindow={usageWindow}
+              windowState={windowState}
+            />
+          ) : (
+            <WindowHeadline
+              usageWindow={usageWindow}
+              windowState={windowState}
+              isRunning={isRunning}
+            />
+          )}
         </View>
         <View style={[styles.details, isWide && styles.column]}>
-          {runningWindow && <UsageCard usageWindow={runningWindow} />}
-          {runningWindow === null && <KickoffCard />}
-          <HomeActions isStartPrimary={runningWindow === null} />
+          <UsageCard usageWindow={usageWindow} hasWeek={hasWeek} />
+          {!isRunning && week?.pct !== 100 && <KickoffCard />}
+          <HomeActions isStartPrimary={isWaitingForStart} />
           <FocusChainCard />
+          {isWaitingForStart && (
+            <Card>
+              <PlanResetRow />
+            </Card>
+          )}
         </View>
       </View>
     </Screen>

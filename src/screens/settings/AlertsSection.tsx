@@ -6,6 +6,8 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { sendTestAlert } from '../../store/alerts/alertThunks';
+import { selectIsPro } from '../../store/pro/proSlice';
+import { requirePro } from '../../store/pro/requirePro';
 import { selectDeviceSettings } from '../../store/settings/settingsSelectors';
 import { changeDeviceSettings } from '../../store/settings/settingsThunks';
 
@@ -13,6 +15,7 @@ export function AlertsSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectDeviceSettings);
+  const isPro = useAppSelector(selectIsPro);
   return (
     <Section title={t('settings.alerts.title')}>
       <NotificationsDeniedBanner />
@@ -30,6 +33,27 @@ export function AlertsSection() {
           isOn={settings.resetAlert}
           onChange={resetAlert =>
             dispatch(changeDeviceSettings({ resetAlert }))
+          }
+        />
+        <SwitchRow
+          icon="calendar-clear-outline"
+          label={t('settings.alerts.weeklyAlert')}
+          isOn={settings.weeklyAlert}
+          onChange={weeklyAlert =>
+            dispatch(changeDeviceSettings({ weeklyAlert }))
+          }
+        />
+        <SwitchRow
+          icon="flame-outline"
+          label={t('settings.alerts.burnAlert')}
+          description={t(
+            isPro
+              ? 'settings.alerts.burnAlertDescription'
+              : 'settings.alerts.burnAlertLocked',
+          )}
+          isOn={isPro && settings.burnAlert}
+          onChange={burnAlert =>
+            dispatch(requirePro(changeDeviceSettings({ burnAlert })))
           }
         />
         <ListRow

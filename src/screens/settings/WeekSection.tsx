@@ -1,3 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectSettings } from '../../store/settings/settingsSelectors';
+import { changeSettings } from '../../store/settings/settingsThunks';
+import { PlanResetRow } from '../planReset/PlanResetRow';
+
 export function WeekSection() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  return (
+    <Section
+      title={t('week.settings.title')}
+      footnote={t('week.settings.footnote')}
+    >
+      <Card>
+        <PlanResetRow />
+        <SwitchRow
+          icon="briefcase-outline"
+          label={t('week.settings.workdays')}
+          description={t('week.settings.workdaysDescription')}
+          isOn={settings.isPaceOnWorkdays}
+          onChange={isPaceOnWorkdays =>
+            dispatch(changeSettings({ isPaceOnWorkdays }))
+          }
+        />
+      </Card>
+    </Section>
+  );
 }

@@ -3,6 +3,7 @@ import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
 import {
   getLatestWindow,
   getRunningWindow,
+  getUnendedWindow,
   getWindowState,
   type WindowState,
 } from '../../domain/usageWindow/windowState';
@@ -24,6 +25,18 @@ export function selectRunningWindow(
   now: number,
 ): UsageWindow | null {
   return getRunningWindow(
+    state.tables.usageWindows,
+    selectCurrentAccount(state).id,
+    now,
+  );
+}
+
+/** The current account's window that ends after `now`, running or stale. */
+export function selectUnendedWindow(
+  state: RootState,
+  now: number,
+): UsageWindow | null {
+  return getUnendedWindow(
     state.tables.usageWindows,
     selectCurrentAccount(state).id,
     now,

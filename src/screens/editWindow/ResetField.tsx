@@ -1,0 +1,133 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { InlineMessage } from '../../components/InlineMessage';
+import { TimePicker } from '../../components/TimePicker';
+import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
+import {
+  findNearestOccurrence,
+  getTimeOfDay,
+} from '../../domain/time/timeOfDay';
+import { validateEndTime } from '../../domain/usageWindow/windowEdits';
+import { WINDOW_DURATION_MS } from '../../domain/usageWindow/windowState';
+import { validateWeekReset } from '../../domain/weeklyLimit/weekEdits';
+import { useAppSelector } from '../../hooks/useStore';
+import { useNow } from '../../hooks/useTimedSelector';
+import { selectTimeFormat } from '../../store/environment/environmentSlice';
+import { BUTTON_HEIGHT, GUTTER } from '../../theme/layout';
+
+type ResetFieldProps = {
+  /** The stored reset, shown until the user picks one. */
+  storedValue: number | null;
+  pickedValue: number | undefined;
+  onChange: (value: number) => void;
+};
+
+type FieldProps = ResetFieldProps & {
+  label: string;
+  /** The label of the button that stands in for the picker while there is no value. */
+  addLabel: string;
+  mode: 'compact' | 'dateTime';
+  /** That button picks the last whole hour within this time from now. */
+  defaultLeadMs: number;
+  error: string | null;
+};
+
+function ResetField({
+  label,
+  addLabel,
+  mode,
+  defaultLeadMs,
+  error,
+  storedValue,
+  pickedValue,
+  onChange,
+}: FieldProps) {
+  const now = useNow();
+  const value = pickedValue ?? storedValue;
+  const defaultValue = Math.floor((now + defaultLeadMs) / HOUR_MS) * HOUR_MS;
+  return (
+    <>
+      <Card>
+        <View style={styles.row}>
+          <AppText>{label}</AppText>
+          {value === null ? (
+            <Chip label={addLabel} onPress={() => onChange(defaultValue)} />
+          ) : (
+            <TimePicker
+              mode={mode}
+              label={label}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        </View>
+      </Card>
+      {error !== null && <InlineMessage tone="error" message={error} />}
+    </>
+  );
+}
+
+export function WindowResetField({ onChange, ...values }: ResetFieldProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { timeZone } = useAppSelector(selectTimeFormat);
+  const error =
+    values.pickedValue === undefined
+      ? null
+      : validateEndTime(values.pickedValue, now);
+
+  function handleChange(value: number): void {
+    const time = getTimeOfDay(value, timeZone);
+    onChange(
+      findNearestOccurrence(time, now + WINDOW_DURATION_MS / 2, timeZone),
+    );
+  }
+
+  return (
+    <ResetField
+      {...values}
+      label={t('usageWindow.edit.resetTime')}
+      addLabel={t('usageWindow.edit.setTime')}
+      mode="compact"
+      defaultLeadMs={WINDOW_DURATION_MS}
+      error={error && t(`usageWindow.edit.${error}`)}
+      onChange={handleChange}
+    />
+  );
+}
+
+export function WeekResetField(props: ResetFieldProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const error =
+    props.pickedValue === undefined
+      ? null
+      : validateWeekReset(props.pickedValue, now);
+  return (
+    <ResetField
+      {...props}
+      label={t('week.edit.resetTime')}
+      addLabel={t('week.edit.setDay')}
+      mode="dateTime"
+      defaultLeadMs={DAY_MS}
+      error={error && t(`week.edit.${error}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+  },
+});
