@@ -49,7 +49,7 @@ export function FocusLinkSheet() {
     );
   }
   return (
-    <Sheet title={t('focus.link.title')} isList>
+    <Sheet title={t('focus.link.title')}>
       <BottomSheetFlatList
         data={[null, ...items]}
         keyExtractor={(item: QueueItem | null) => item?.id ?? 'none'}
