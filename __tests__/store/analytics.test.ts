@@ -1,5 +1,9 @@
-import { buildTokenCounts } from '../../dev/scenarios/analyticsRowBuilders';
+import {
+  buildModelUsage,
+  buildTokenCounts,
+} from '../../dev/scenarios/analyticsRowBuilders';
 import { DEFAULT_PRICES } from '../../src/domain/cost/defaultPrices';
+import { insertRow } from '../../src/domain/tables/edits';
 import { getLiveRows } from '../../src/domain/tables/tables';
 import { DAY_MS } from '../../src/domain/time/durations';
 import {
@@ -11,6 +15,7 @@ import {
   restoreDefaultPrices,
   savePrices,
 } from '../../src/store/analytics/priceThunks';
+import { commitEdits } from '../../src/store/tables/tableThunks';
 import { launchStore, restartStore } from '../../test/launchStore';
 
 const OPUS_ID = 'claude-opus-5-6';
@@ -32,6 +37,16 @@ test('a launch archives old model usage, and a restart shows the same costs', as
   expect(selectWeekCosts(restartedApp.store.getState(), '2026-11-16')).toEqual(
     expectedCosts,
   );
+});
+
+test('an old row that arrives while the app runs is archived at once', async () => {
+  const app = await launchStore('analytics-empty');
+  const row = buildModelUsage({ weekStart: '2025-06-02', pct: 10 });
+
+  await app.dispatch(commitEdits([insertRow('modelUsage', row.id, row)]));
+
+  expect(getTables(app).modelUsage).toEqual({});
+  expect(getLiveRows(getTables(app).costArchives)).toHaveLength(1);
 });
 
 test('a return to the foreground prunes old samples', async () => {

@@ -17,9 +17,9 @@ export const analytics = {
     pctAtReset: 'About {{pct}} at the reset',
     unchanged: 'Still at {{pct}}, so there is nothing to predict.',
     waitForReset: 'The window resets in {{duration}}.',
-    basis_zero: 'based on this window',
-    basis_one: 'based on 1 past window',
-    basis_other: 'based on {{count}} past windows',
+    basis_zero: 'no past windows yet',
+    basis_one: 'based on 1 window',
+    basis_other: 'based on {{count}} windows',
     lastReading: 'Last reading {{age}}',
     now: 'Now',
     summary:

@@ -13,6 +13,7 @@ type WeekPagerProps = {
   onNext: () => void;
 };
 
+/** Both buttons follow the label, so they do not move when its width changes. */
 export function WeekPager({
   label,
   hasPrevious,
@@ -23,6 +24,9 @@ export function WeekPager({
   const { t } = useTranslation();
   return (
     <View style={styles.pager}>
+      <AppText variant="section" color="textMuted" isTabular>
+        {label}
+      </AppText>
       <SpringPressable
         aria-label={t('analytics.cost.previousWeek')}
         disabled={!hasPrevious}
@@ -31,15 +35,6 @@ export function WeekPager({
       >
         <Icon name="chevron-back" size={16} />
       </SpringPressable>
-      <AppText
-        variant="section"
-        color="textMuted"
-        isCentered
-        isTabular
-        style={styles.label}
-      >
-        {label}
-      </AppText>
       <SpringPressable
         aria-label={t('analytics.cost.nextWeek')}
         disabled={!hasNext}
@@ -55,7 +50,9 @@ export function WeekPager({
 const styles = StyleSheet.create({
   // The margins let the touch targets reach into the space around the section's header.
   pager: {
+    flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     marginVertical: -8,
@@ -67,6 +64,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // The label's width varies, and the previous button should stay under the thumb.
-  label: { minWidth: 112 },
 });

@@ -1,4 +1,5 @@
 import { updateBurnAlertTimes } from '../../domain/burn/burnAlertTimes';
+import { archiveModelUsage } from '../../domain/retention/archiveModelUsage';
 import { pruneUsageHistory } from '../../domain/retention/pruneUsageHistory';
 import type { Edit } from '../../domain/tables/edits';
 import { selectUnlockedAccounts } from '../accounts/accountSelectors';
@@ -24,6 +25,15 @@ export function startAnalyticsListeners({
     predicate: isAppActivation,
     effect: () =>
       commitNonEmptyEdits(pruneUsageHistory(getState().tables, clock.getNow())),
+  });
+
+  // A sync pull can deliver years of old rows, which the next launch would have to load.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.storage.status === 'ready' &&
+      state.tables.modelUsage !== previousState.tables.modelUsage,
+    effect: () =>
+      commitNonEmptyEdits(archiveModelUsage(getState().tables, clock.getNow())),
   });
 
   startListening({
