@@ -33,8 +33,8 @@ export const glance = {
     titleWithAccount: '{{account}} has reset',
     chip: 'Wake me for this reset',
     chipOn: 'Alarm set for {{time}}',
-    blocked: 'No alarm: your weekly limit lasts past this reset.',
-    denied: 'No alarm: alarms are off for Batnap.',
+    blocked: 'It won’t ring: your weekly limit lasts past this reset.',
+    denied: 'It can’t ring: alarms are off for Batnap.',
     failed: 'Couldn’t set the alarm. Turn it off and on to try again.',
   },
   link: {

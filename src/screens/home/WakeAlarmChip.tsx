@@ -53,12 +53,7 @@ function WindowAlarmChip({ usageWindow }: { usageWindow: UsageWindow }) {
         )}
       </View>
       {status !== 'off' && status !== 'on' && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color="warning"
-          style={styles.problem}
-        >
+        <AppText role="alert" variant="caption" color="warning" isCentered>
           {t(`glance.alarm.${status}`)}
         </AppText>
       )}
@@ -72,6 +67,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 8,
+    paddingTop: 4,
   },
-  problem: { textAlign: 'center' },
 });

@@ -6,10 +6,10 @@ import {
   backgroundEntered,
   selectIsForeground,
 } from '../environment/environmentSlice';
-import { isDerivedStateOutdated } from '../listenerPredicates';
 import type { ListenerContext } from '../storeTypes';
 import { selectGlanceState } from './glanceSelectors';
 import { activityPermissionRead } from './glanceSlice';
+import { isGlanceOutdated } from './isGlanceOutdated';
 
 /** Keeps the Live Activities equal to their plan: after each change, and at each transition while in the foreground. */
 export function startActivityListener({
@@ -46,7 +46,7 @@ export function startActivityListener({
   }
 
   startListening({
-    predicate: isDerivedStateOutdated,
+    predicate: isGlanceOutdated,
     effect: updateActivities,
   });
   startListening({

@@ -5,10 +5,10 @@ import {
 import { reconcileAlarms } from '../../notifications/reconcileAlarms';
 import { createSerialRunner } from '../../services/createSerialRunner';
 import { selectIsForeground } from '../environment/environmentSlice';
-import { isDerivedStateOutdated } from '../listenerPredicates';
 import type { ListenerContext } from '../storeTypes';
 import { selectGlanceState } from './glanceSelectors';
 import { alarmPermissionRead, alarmsReconciled } from './glanceSlice';
+import { isGlanceOutdated } from './isGlanceOutdated';
 
 /** Keeps the system's alarms equal to the chosen resets, and asks for permission at the first one. */
 export function startAlarmListener({
@@ -39,7 +39,7 @@ export function startAlarmListener({
   }
 
   startListening({
-    predicate: isDerivedStateOutdated,
+    predicate: isGlanceOutdated,
     effect: createSerialRunner(async () => {
       try {
         await updateAlarms();

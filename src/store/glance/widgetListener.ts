@@ -1,8 +1,8 @@
 import { buildWidgetSnapshot } from '../../domain/widgets/buildWidgetSnapshot';
 import { createSerialRunner } from '../../services/createSerialRunner';
-import { isDerivedStateOutdated } from '../listenerPredicates';
 import type { ListenerContext } from '../storeTypes';
 import { selectGlanceState } from './glanceSelectors';
+import { isGlanceOutdated } from './isGlanceOutdated';
 
 /** Publishes the widget snapshot when it changes. The system rations widget reloads and watch transfers. */
 export function startWidgetListener({
@@ -25,7 +25,7 @@ export function startWidgetListener({
   });
 
   startListening({
-    predicate: isDerivedStateOutdated,
+    predicate: isGlanceOutdated,
     effect: publishSnapshot,
   });
 }
