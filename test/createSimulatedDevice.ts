@@ -49,7 +49,7 @@ export async function createSimulatedDevice(host, deviceId, getNow) {
         isEnabled: () => current.isAlive,
         pulledTableNames: SYNCED_TABLE_NAMES,
         resolveConflicts: (merged, now) =>
-          resolveConflicts(merged, ACCOUNT_NAME, now),
+          resolveConflicts(merged, current.tables, ACCOUNT_NAME, now),
       },
       syncStore,
       clock: { getNow },

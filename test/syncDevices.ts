@@ -1,27 +1,14 @@
 import { grantPro } from '../dev/scenarios/grantPro';
-import { buildDeviceSettings, buildRow } from '../dev/scenarios/rowBuilders';
+import { buildQueueItems } from '../dev/scenarios/queueRowBuilders';
+import { buildDeviceSettings } from '../dev/scenarios/rowBuilders';
 import { getLiveRows } from '../src/domain/tables/tables';
 import { syncRequested } from '../src/store/sync/syncSlice';
 import { commitEdits } from '../src/store/tables/tableThunks';
 import { createMemoryCloud, createMemoryHost } from './createMemoryHost';
 import { launchStore } from './launchStore';
 
-export function buildQueueFields(fields = {}) {
-  return {
-    text: 'Fix login',
-    project: null,
-    repoPath: null,
-    branch: null,
-    order: 1024,
-    status: 'queued',
-    createdAt: 0,
-    sentAt: null,
-    ...fields,
-  };
-}
-
 export function buildQueueRow(id, fields = {}) {
-  return { ...buildRow(id), ...buildQueueFields(fields) };
+  return buildQueueItems([{ id, text: 'Fix login', ...fields }])[0];
 }
 
 /** Adds the controls of sync to an `app` from `launchStore` or `restartStore`. */
@@ -74,4 +61,10 @@ export async function launchDevicePair(rows = {}, { ipadTime = '12:00' } = {}) {
   }
 
   return { cloud, phone, ipad, editOffline };
+}
+
+export function expectRows(devices, table, expectedRows) {
+  for (const device of devices) {
+    expect(device.getRows(table)).toMatchObject(expectedRows);
+  }
 }

@@ -18,7 +18,7 @@ import {
   createMemoryHost,
 } from '../../test/createMemoryHost';
 import { createSimulatedDevice } from '../../test/createSimulatedDevice';
-import { buildQueueFields } from '../../test/syncDevices';
+import { buildQueueRow } from '../../test/syncDevices';
 import { parseTime } from '../../test/time';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 300);
@@ -42,7 +42,7 @@ function commitToRow(device, row, getEdit) {
 const OPERATIONS = {
   async addItem(device, value, history) {
     const id = device.host.createId();
-    const fields = buildQueueFields({ text: `Idea ${value}` });
+    const fields = buildQueueRow(id, { text: `Idea ${value}` });
     device.commit([insertRow('queueItems', id, fields)]);
     await device.save();
     history.addedIds.add(id);

@@ -8,16 +8,17 @@ import {
 } from './accountConflicts';
 import { mergeOverlappingWindows } from './windowConflicts';
 
-/** Restores the rules that span several rows, which merging row by row can break. */
+/** Restores the rules that span several rows, which merging a pull into `localTables` can break. */
 export function resolveConflicts(
   mergedTables: Tables,
+  localTables: Tables,
   defaultAccountName: string,
   now: number,
 ): Tables {
   const steps: ((tables: Tables) => Edit[])[] = [
     tables => dropUntouchedAccount(tables, defaultAccountName),
     tables => ensureSingleDefaultAccount(tables, defaultAccountName, now),
-    tables => mergeOverlappingWindows(tables, now),
+    tables => mergeOverlappingWindows(tables, localTables, now),
     tables => deleteOrphanRows(tables),
   ];
   return steps.reduce(

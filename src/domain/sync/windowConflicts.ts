@@ -1,7 +1,7 @@
 import { deleteRow, updateRow, type Edit } from '../tables/edits';
 import { getLiveRows, type Tables } from '../tables/tables';
 import type { UsageWindow } from '../usageWindow/usageWindowSchema';
-import { getAccountWindows, isStaleWindow } from '../usageWindow/windowState';
+import { isStaleWindow } from '../usageWindow/windowState';
 
 const END_BASIS_RANKS: Record<UsageWindow['endBasis'], number> = {
   exact: 0,
@@ -19,11 +19,28 @@ function compareReliability(a: UsageWindow, b: UsageWindow): number {
   );
 }
 
-/** Leaves one running window per account where several devices each recorded one. */
-export function mergeOverlappingWindows(tables: Tables, now: number): Edit[] {
+/**
+ * Leaves one running window per account where several devices each recorded one.
+ * `localTables` are the tables from before the pull.
+ */
+export function mergeOverlappingWindows(
+  tables: Tables,
+  localTables: Tables,
+  now: number,
+): Edit[] {
+  // Another device may have merged a window away without seeing this device's edit of it.
+  const editedTombstones = getLiveRows(localTables.usageWindows)
+    .filter(row => !row.sync?.isSent)
+    .map(row => ({ ...row, deletedAt: tables.usageWindows[row.id].deletedAt }))
+    .filter(row => row.deletedAt !== null);
+  const recordedWindows = [
+    ...getLiveRows(tables.usageWindows),
+    ...editedTombstones,
+  ].filter(row => row.end > now && !isStaleWindow(row, now));
+
   return getLiveRows(tables.accounts).flatMap(account => {
-    const candidates = getAccountWindows(tables.usageWindows, account.id)
-      .filter(row => row.end > now && !isStaleWindow(row, now))
+    const candidates = recordedWindows
+      .filter(row => row.accountId === account.id)
       .sort(compareReliability);
     const winner = candidates[0];
     const windows = candidates.filter(
@@ -34,7 +51,7 @@ export function mergeOverlappingWindows(tables: Tables, now: number): Edit[] {
 }
 
 /**
- * Gives the times of `winner` and the newest percent to the window with the lowest id,
+ * Gives the times of `winner` and the newest percent to the live window with the lowest id,
  * and deletes the others. An id never changes, so two devices that rank `windows`
  * differently still keep the same row instead of deleting each other's winner.
  */
@@ -43,7 +60,12 @@ function mergeWindows(
   { start, end, source, endBasis, endSetAt }: UsageWindow,
   windows: readonly UsageWindow[],
 ): Edit[] {
-  const [keptId, ...deletedIds] = windows.map(row => row.id).sort();
+  const liveWindows = windows.filter(row => row.deletedAt === null);
+  if (liveWindows.length === 0) {
+    return [];
+  }
+  const [keptId] = liveWindows.map(row => row.id).sort();
+  const deletedIds = windows.map(row => row.id).filter(id => id !== keptId);
   const { sessionPct, pctSource, pctReadAt, isPctEstimated } = windows.reduce(
     (newest, row) =>
       (row.pctReadAt ?? 0) > (newest.pctReadAt ?? 0) ? row : newest,

@@ -1,7 +1,7 @@
 export const sync = {
   title: 'iCloud',
   toggle: 'Sync with iCloud',
-  toggleDescription: 'Windows, queue and focus history on all your devices',
+  toggleDescription: 'Windows, queue and history',
   locked: 'Part of Batnap Pro',
   pausedWithoutPro: 'Paused until you restore Pro. Nothing was deleted.',
   footnote:
@@ -10,6 +10,7 @@ export const sync = {
   status: {
     syncing: 'Syncing…',
     upToDate: 'Up to date',
+    partial: 'Partly synced',
     waiting: 'Waiting to sync',
     lastSynced: 'Last synced {{age}}',
     neverSynced: 'Not synced yet',

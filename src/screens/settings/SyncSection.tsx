@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -26,7 +25,7 @@ export function SyncSection() {
   const isOn = useAppSelector(state => selectDeviceSettings(state).syncOn);
   const isEnabled = useAppSelector(selectIsSyncEnabled);
   const problem = useAppSelector(state => state.sync.problem);
-  const { userId, skippedCount } = useAppSelector(selectSyncState);
+  const { userId } = useAppSelector(selectSyncState);
   const isPaused = problem === 'different_user' || problem === 'cloud_deleted';
   const lockedDescription = t(isOn ? 'sync.pausedWithoutPro' : 'sync.locked');
 
@@ -57,12 +56,6 @@ export function SyncSection() {
         )}
         {userId !== null && !isPaused && <DeleteCloudDataRow />}
       </Card>
-      {isEnabled && skippedCount > 0 && (
-        <InlineMessage
-          tone="warning"
-          message={t('sync.status.skipped', { count: skippedCount })}
-        />
-      )}
     </Section>
   );
 }

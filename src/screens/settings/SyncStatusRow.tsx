@@ -36,7 +36,7 @@ function selectStatusContent(
   t: TFunction,
 ): StatusContent {
   const { isRunning, problem } = state.sync;
-  const { lastSyncedAt } = selectSyncState(state);
+  const { lastSyncedAt, skippedCount } = selectSyncState(state);
   const count = selectUnsentCount(state);
   const progress = [
     lastSyncedAt === null
@@ -44,11 +44,14 @@ function selectStatusContent(
       : t('sync.status.lastSynced', { age: formatAge(lastSyncedAt, now, t) }),
     ...(count > 0 ? [t('sync.status.unsent', { count })] : []),
   ].join(' · ');
-  // The advice stays during a retry, so the row keeps its height.
-  const description =
-    problem === null
-      ? progress
-      : `${t(`sync.problem.${problem}.description`)}\n${progress}`;
+  // The advice stays during a run, so the row keeps its height.
+  const description = [
+    problem !== null && t(`sync.problem.${problem}.description`),
+    skippedCount > 0 && t('sync.status.skipped', { count: skippedCount }),
+    progress,
+  ]
+    .filter(Boolean)
+    .join('\n');
   if (problem !== null && !isRunning) {
     const label = t(`sync.problem.${problem}.title`);
     const icon = PROBLEM_ICONS[problem];
@@ -57,6 +60,15 @@ function selectStatusContent(
   if (isRunning || count > 0 || lastSyncedAt === null) {
     const label = t(isRunning ? 'sync.status.syncing' : 'sync.status.waiting');
     return { icon: 'time-outline', iconColor: 'textMuted', label, description };
+  }
+  if (skippedCount > 0) {
+    const label = t('sync.status.partial');
+    return {
+      icon: 'warning-outline',
+      iconColor: 'warning',
+      label,
+      description,
+    };
   }
   const label = t('sync.status.upToDate');
   return { icon: 'checkmark-circle', iconColor: 'success', label, description };

@@ -49,7 +49,12 @@ function createStoreReplica({ dispatch, getState }: ListenerContext): Replica {
     isEnabled: () => canSync(getState()),
     pulledTableNames: SYNCED_TABLE_NAMES,
     resolveConflicts: (tables, now) =>
-      resolveConflicts(tables, t('common.defaultAccountName'), now),
+      resolveConflicts(
+        tables,
+        getState().tables,
+        t('common.defaultAccountName'),
+        now,
+      ),
   };
 }
 
