@@ -50,7 +50,7 @@ const OPERATIONS = {
   editItem(device, value) {
     const fields = pickRow(
       [{ text: `Text ${value}` }, { order: value }, { project: `P${value}` }],
-      value >> 4,
+      Math.floor(value / 16),
     );
     commitToRow(device, pickItem(device, value), id =>
       updateRow('queueItems', id, fields),
@@ -75,7 +75,8 @@ const OPERATIONS = {
   changeSetting: (device, value) =>
     device.commit([
       updateSettings({
-        [pickRow(['focusMin', 'longBreakMin'], value >> 4)]: 1 + (value % 60),
+        [pickRow(['focusMin', 'longBreakMin'], Math.floor(value / 16))]:
+          1 + (value % 60),
       }),
     ]),
   addAccount(device, value) {
