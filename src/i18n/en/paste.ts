@@ -4,7 +4,7 @@ export const paste = {
   placeholder: 'Paste your assistant’s usage panel or limit message',
   readClipboard: 'Read from clipboard',
   account: 'Saves to {{name}}',
-  privacy: 'Only the numbers are saved. The text never leaves this screen.',
+  privacy: 'Batnap saves only the numbers, never the text.',
   error: {
     no_usage_found:
       'Couldn’t find usage numbers — check you copied the whole panel.',

@@ -22,6 +22,7 @@ export const usageWindow = {
     titleWithoutWindow: 'Edit usage',
     setTime: 'Set time',
     endMissing: 'Set the reset time to save this percent.',
+    resets: 'Resets',
     resetTime: 'Resets at',
     pct: 'Percent used',
     pctPlaceholder: 'Unknown',

@@ -90,23 +90,25 @@ export function EditWindowSheet() {
           />
         }
       >
-        <WindowResetField
-          storedValue={usageWindow?.end ?? null}
-          pickedValue={end}
-          onChange={setEnd}
-        />
+        <Card>
+          <WindowResetField
+            storedValue={usageWindow?.end ?? null}
+            pickedValue={end}
+            onChange={setEnd}
+          />
+          <PctField
+            spokenLabel={t('usageWindow.edit.pct')}
+            text={pctText ?? String(usageWindow?.sessionPct ?? '')}
+            isValid={pctInput.ok}
+            onChangeText={setPctText}
+          />
+        </Card>
         {isEndMissing && (
           <InlineMessage
             tone="warning"
             message={t('usageWindow.edit.endMissing')}
           />
         )}
-        <PctField
-          label={t('usageWindow.edit.pct')}
-          text={pctText ?? String(usageWindow?.sessionPct ?? '')}
-          isValid={pctInput.ok}
-          onChangeText={setPctText}
-        />
       </Section>
       <Section
         title={t('week.title')}
@@ -117,17 +119,19 @@ export function EditWindowSheet() {
           />
         }
       >
-        <WeekResetField
-          storedValue={week?.resetsAt ?? null}
-          pickedValue={weekResetsAt}
-          onChange={setWeekResetsAt}
-        />
-        <PctField
-          label={t('week.edit.pct')}
-          text={weekPctText ?? String(week?.pct ?? '')}
-          isValid={weekPctInput.ok}
-          onChangeText={setWeekPctText}
-        />
+        <Card>
+          <WeekResetField
+            storedValue={week?.resetsAt ?? null}
+            pickedValue={weekResetsAt}
+            onChange={setWeekResetsAt}
+          />
+          <PctField
+            spokenLabel={t('week.edit.pct')}
+            text={weekPctText ?? String(week?.pct ?? '')}
+            isValid={weekPctInput.ok}
+            onChangeText={setWeekPctText}
+          />
+        </Card>
       </Section>
       {(usageWindow || week) && (
         <Card>

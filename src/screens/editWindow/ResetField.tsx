@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { InlineMessage } from '../../components/InlineMessage';
 import { TimePicker } from '../../components/TimePicker';
 import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
 import {
@@ -16,7 +12,7 @@ import { validateWeekReset } from '../../domain/weeklyLimit/weekEdits';
 import { useAppSelector } from '../../hooks/useStore';
 import { useNow } from '../../hooks/useTimedSelector';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
-import { BUTTON_HEIGHT, GUTTER } from '../../theme/layout';
+import { FieldRow } from './FieldRow';
 
 type ResetFieldProps = {
   /** The stored reset, shown until the user picks one. */
@@ -26,6 +22,7 @@ type ResetFieldProps = {
 };
 
 type FieldProps = ResetFieldProps & {
+  /** The picker's spoken label. */
   label: string;
   /** The label of the button that stands in for the picker while there is no value. */
   addLabel: string;
@@ -45,28 +42,23 @@ function ResetField({
   pickedValue,
   onChange,
 }: FieldProps) {
+  const { t } = useTranslation();
   const now = useNow();
   const value = pickedValue ?? storedValue;
   const defaultValue = Math.floor((now + defaultLeadMs) / HOUR_MS) * HOUR_MS;
   return (
-    <>
-      <Card>
-        <View style={styles.row}>
-          <AppText>{label}</AppText>
-          {value === null ? (
-            <Chip label={addLabel} onPress={() => onChange(defaultValue)} />
-          ) : (
-            <TimePicker
-              mode={mode}
-              label={label}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        </View>
-      </Card>
-      {error !== null && <InlineMessage tone="error" message={error} />}
-    </>
+    <FieldRow label={t('usageWindow.edit.resets')} error={error}>
+      {value === null ? (
+        <Chip label={addLabel} onPress={() => onChange(defaultValue)} />
+      ) : (
+        <TimePicker
+          mode={mode}
+          label={label}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </FieldRow>
   );
 }
 
@@ -117,17 +109,3 @@ export function WeekResetField(props: ResetFieldProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 6,
-  },
-});

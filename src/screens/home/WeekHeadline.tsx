@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Countdown } from '../../components/Countdown';
 import { DAY_MS } from '../../domain/time/durations';
@@ -50,6 +51,7 @@ export function WeekHeadline({
   const timeFormat = useAppSelector(selectTimeFormat);
   const { pct, resetsAt } = week;
   const isExhausted = pct === 100;
+  const isBlockedReset = isExhausted && windowState === 'reset';
 
   if (resetsAt === null) {
     return isExhausted ? (
@@ -68,14 +70,14 @@ export function WeekHeadline({
       : resetsAt;
   return (
     <CountdownHeadline>
-      {isExhausted && (
+      {isExhausted && !isBlockedReset && (
         <AppText variant="section" color="danger" role="heading" isCentered>
           {t('week.blocked.title')}
         </AppText>
       )}
       <WeekCountdown end={end} />
-      {isExhausted && windowState === 'reset' ? (
-        <AppText color="textMuted" isCentered>
+      {isBlockedReset ? (
+        <AppText color="textMuted" isCentered style={styles.notice}>
           {formatBlockedReset(resetsAt, timeFormat, t)}
         </AppText>
       ) : (
@@ -87,3 +89,5 @@ export function WeekHeadline({
     </CountdownHeadline>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: 32 } });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
@@ -142,6 +143,18 @@ export function PasteUsageSheet({
         </>
       ) : (
         <>
+          {isEndRequired && (
+            <>
+              <InlineMessage tone="info" message={t('paste.askReset')} />
+              <Card>
+                <WindowResetField
+                  storedValue={null}
+                  pickedValue={pickedEnd}
+                  onChange={setPickedEnd}
+                />
+              </Card>
+            </>
+          )}
           {isOld ? (
             <InlineMessage tone="warning" message={t('paste.old')} />
           ) : (
@@ -149,16 +162,6 @@ export function PasteUsageSheet({
           )}
           {warnings.includes('unknown_time_zone') && (
             <InlineMessage tone="warning" message={t('paste.unknownZone')} />
-          )}
-          {isEndRequired && (
-            <>
-              <InlineMessage tone="info" message={t('paste.askReset')} />
-              <WindowResetField
-                storedValue={null}
-                pickedValue={pickedEnd}
-                onChange={setPickedEnd}
-              />
-            </>
           )}
           <ReadingPreview reading={reading} runningEnd={runningEnd} />
         </>
