@@ -24,23 +24,24 @@ function formatInstant(instant: number): string {
   });
 }
 
+function formatReset(
+  resetsAt: number,
+  { source, reported }: Pick<DetectedWindow, 'source' | 'reported'>,
+): string {
+  const usage = reported === null ? '' : `, ${reported.pct}% used`;
+  return `resets ${formatInstant(resetsAt)} (${SOURCE_NAMES[source]})${usage}`;
+}
+
 function formatWindow({ usageWindow, windowDetails }: ScanOutput): string {
-  if (usageWindow === null || windowDetails === null) {
-    return 'Window: none running';
-  }
-  const { source, pct, isPctEstimated } = windowDetails;
-  const usage =
-    pct === null ? '' : `, ${isPctEstimated ? '~' : ''}${pct}% used`;
-  return `Window: resets ${formatInstant(usageWindow.end)} (${SOURCE_NAMES[source]})${usage}`;
+  return usageWindow && windowDetails
+    ? `Window: ${formatReset(usageWindow.end, windowDetails)}`
+    : 'Window: none running';
 }
 
 function formatWeek({ weeklyLimit }: ScanOutput): string {
-  if (!weeklyLimit) {
-    return 'Week: not reported';
-  }
-  const { resetsAt, source, reported } = weeklyLimit;
-  const usage = reported === null ? '' : `, ${reported.pct}% used`;
-  return `Week: resets ${formatInstant(resetsAt)} (${SOURCE_NAMES[source]})${usage}`;
+  return weeklyLimit
+    ? `Week: ${formatReset(weeklyLimit.resetsAt, weeklyLimit)}`
+    : 'Week: not reported';
 }
 
 function formatTotals(totalsByModel: Record<string, ModelTotals>): string[] {

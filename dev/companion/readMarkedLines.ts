@@ -9,6 +9,14 @@ import { hashText } from '../../src/domain/transcripts/hashText';
 const NEWLINE = 0x0a;
 const CHECKSUM_BYTES = 1024;
 
+/**
+ * `Buffer.indexOf` looks for a pattern of up to 7 bytes with memchr, which on
+ * transcripts is several times faster than its algorithm for longer patterns.
+ */
+const PREFIX_BYTES = 7;
+
+type Marker = { bytes: Buffer; prefix: Buffer };
+
 type Chunk = Omit<ReadResult, 'startChecksum' | 'endChecksum'>;
 
 // One buffer serves every read: a new one per chunk costs more than the search.
@@ -29,33 +37,62 @@ function getChecksumBefore(descriptor: number, offset: number): number {
   return hashText(bytes.toString('latin1'));
 }
 
-/** Returns the lines of `bytes` that contain one of `markers`. Only those are decoded. */
-function findMarkedLines(bytes: Buffer, markers: Buffer[]): string[] {
-  const lines: string[] = [];
-  let matchIndexes = markers.map(marker => bytes.indexOf(marker));
-  while (matchIndexes.some(index => index !== -1)) {
-    const matchIndex = Math.min(...matchIndexes.filter(index => index !== -1));
-    const start = bytes.lastIndexOf(NEWLINE, matchIndex) + 1;
-    const newlineIndex = bytes.indexOf(NEWLINE, matchIndex);
-    const end = newlineIndex === -1 ? bytes.length : newlineIndex;
-    lines.push(bytes.toString('utf8', start, end));
-    matchIndexes = matchIndexes.map((index, markerIndex) =>
-      index === -1 || index > end
-        ? index
-        : bytes.indexOf(markers[markerIndex], end),
-    );
+function createMarker(text: string): Marker {
+  const bytes = Buffer.from(text);
+  return { bytes, prefix: bytes.subarray(0, PREFIX_BYTES) };
+}
+
+/** Returns the index of `marker` in `bytes` at or after `from`, or the length of `bytes`. */
+function findMarker(bytes: Buffer, marker: Marker, from: number): number {
+  let index = bytes.indexOf(marker.prefix, from);
+  while (index !== -1 && !hasBytesAt(bytes, index, marker.bytes)) {
+    index = bytes.indexOf(marker.prefix, index + 1);
   }
-  return lines;
+  return index === -1 ? bytes.length : index;
+}
+
+function hasBytesAt(bytes: Buffer, start: number, expected: Buffer): boolean {
+  let length = 0;
+  while (
+    length < expected.length &&
+    bytes[start + length] === expected[length]
+  ) {
+    length++;
+  }
+  return length === expected.length;
+}
+
+/** Returns the lines of `bytes` that contain one of `markers`. Only those are decoded. */
+function findMarkedLines(bytes: Buffer, markers: Marker[]): string[] {
+  const lines: string[] = [];
+  const nextIndexes = markers.map(() => -1);
+  let end = 0;
+  while (true) {
+    let firstIndex = bytes.length;
+    for (let markerIndex = 0; markerIndex < markers.length; markerIndex++) {
+      if (nextIndexes[markerIndex] < end) {
+        nextIndexes[markerIndex] = findMarker(bytes, markers[markerIndex], end);
+      }
+      firstIndex = Math.min(firstIndex, nextIndexes[markerIndex]);
+    }
+    if (firstIndex === bytes.length) {
+      return lines;
+    }
+    const start = bytes.lastIndexOf(NEWLINE, firstIndex) + 1;
+    const newlineIndex = bytes.indexOf(NEWLINE, firstIndex);
+    end = newlineIndex === -1 ? bytes.length : newlineIndex;
+    lines.push(bytes.toString('utf8', start, end));
+  }
 }
 
 /** Reads one line that is longer than `maxBytes`. It is held in memory only if it is returned. */
 function readLongLine(
   descriptor: number,
   { offset, maxBytes, maxLineBytes }: ReadRequest,
-  markers: Buffer[],
+  markers: Marker[],
 ): Chunk {
   // Blocks overlap, so that a marker across two of them is found.
-  const overlap = Math.max(...markers.map(marker => marker.length));
+  const overlap = Math.max(...markers.map(marker => marker.bytes.length));
   let end = offset;
   let isMarked = false;
   let isTerminated = false;
@@ -65,7 +102,9 @@ function readLongLine(
     isTerminated = newlineIndex !== -1;
     isLastBlock = isTerminated || block.length < maxBytes + overlap;
     const linePart = isTerminated ? block.subarray(0, newlineIndex) : block;
-    isMarked ||= markers.some(marker => linePart.includes(marker));
+    isMarked ||= markers.some(
+      marker => findMarker(linePart, marker, 0) < linePart.length,
+    );
     end += isLastBlock ? linePart.length : maxBytes;
   }
   const isOversized = end - offset > maxLineBytes;
@@ -87,7 +126,7 @@ function readText(descriptor: number, start: number, end: number): string {
 }
 
 function readChunk(descriptor: number, request: ReadRequest): Chunk {
-  const markers = request.markers.map(marker => Buffer.from(marker));
+  const markers = request.markers.map(createMarker);
   const bytes = readBytes(descriptor, request.offset, request.maxBytes);
   const isEndOfFile = bytes.length < request.maxBytes;
   const end = bytes.lastIndexOf(NEWLINE) + 1;

@@ -3,18 +3,12 @@ import {
   type SkipCounts,
 } from '../../src/companion/scanner/createDirectoryReader';
 import { createScanState } from '../../src/companion/scanner/scanState';
-import { getTokenCost } from '../../src/domain/cost/tokenCost';
 import {
   detectLimit,
   detectWindow,
   type DetectedLimit,
   type DetectedWindow,
 } from '../../src/domain/transcripts/detectLimits';
-import {
-  getWindowUsage,
-  type WindowUsage,
-} from '../../src/domain/transcripts/estimatePct';
-import type { ParseLimitMessage } from '../../src/domain/transcripts/limitRows';
 import {
   addToTotals,
   type TotalsByModel,
@@ -40,7 +34,7 @@ export type ModelTotals = {
 
 export type ScanOutput = {
   usageWindow: { start: number; end: number } | null;
-  windowDetails: (Pick<DetectedWindow, 'source'> & WindowUsage) | null;
+  windowDetails: Omit<DetectedWindow, 'start' | 'end'> | null;
   /** This and the following are absent from a scan that stopped at the window. */
   weeklyLimit?: DetectedLimit | null;
   totalsByModel?: Record<string, ModelTotals>;
@@ -48,12 +42,9 @@ export type ScanOutput = {
   skipCounts?: SkipCounts;
 };
 
-/** Loads the parser and its time-zone data at the first message, since most scans meet none. */
-const parseLimitMessage: ParseLimitMessage = (text, time) => {
-  const limitMessages: typeof import('../../src/domain/transcripts/limitMessages') = require('../../src/domain/transcripts/limitMessages');
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return limitMessages.parseLimitMessage(text, time, timeZone);
-};
+function getSystemTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
 
 function getTotalsByModel(
   timeline: UsageTimeline,
@@ -87,12 +78,11 @@ export function scanDirectory({
 }: ScanOptions): ScanOutput {
   const state = createScanState();
   const { history } = state;
-  const { timeline } = history.ledger;
   const host = createNodeTranscriptHost();
   const reader = createDirectoryReader(directory, {
     host,
     state,
-    parseLimitMessage,
+    getTimeZone: getSystemTimeZone,
   });
   reader.refresh();
   const { isDirectoryReadable, fileCount } = reader.getProgress();
@@ -111,9 +101,8 @@ export function scanDirectory({
     },
     windowDetails: usageWindow && {
       source: usageWindow.source,
-      ...getWindowUsage(usageWindow, timeline, now, ({ model, tokens }) =>
-        getTokenCost(model, tokens, {}),
-      ),
+      readAt: usageWindow.readAt,
+      reported: usageWindow.reported,
     },
   };
   return isWindowOnly
@@ -121,7 +110,7 @@ export function scanDirectory({
     : {
         ...windowOutput,
         weeklyLimit: detectLimit(history, 'weekly', now),
-        totalsByModel: getTotalsByModel(timeline),
+        totalsByModel: getTotalsByModel(history.ledger.timeline),
         fileCount,
         skipCounts: reader.getSkipCounts(),
       };

@@ -3,11 +3,13 @@ import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import { createScannerFixture } from '../../../test/scannerFixture';
 
-const MARKERS = ['"one"', '"two"'];
+const MARKERS = ['"assistant"', '"token_count"'];
 const MAX_LINE_BYTES = 40;
 
 const lineArbitrary = fc
-  .array(fc.constantFrom(...MARKERS, '"on', 'é', '日本', 'xxxxxxxxxxxx'))
+  .array(
+    fc.constantFrom(...MARKERS, '"assist', 'x', 'é', '日本', 'xxxxxxxxxxxx'),
+  )
   .map(parts => parts.join(''));
 
 const isOversized = line => Buffer.byteLength(line) > MAX_LINE_BYTES;

@@ -14,7 +14,7 @@ export type ReadRequest = {
   offset: number;
   /** ASCII strings. A line is returned if it contains any of them. */
   markers: string[];
-  /** The read ends at the last newline within this many bytes or, if there is none, at the next one. */
+  /** The read ends at the last newline within this many bytes or, if there is none, at the next one. At most `maxLineBytes`. */
   maxBytes: number;
   /** A longer line is counted and skipped, and is never held in memory. */
   maxLineBytes: number;

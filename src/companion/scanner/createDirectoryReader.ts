@@ -2,7 +2,7 @@ import { isWindowSettled } from '../../domain/transcripts/detectLimits';
 import { createFileIndex, type TranscriptFile } from './fileIndex';
 import { findCursor, readFileChunk, type ReadContext } from './readFileChunk';
 
-const STEP_BYTES = 8 * 1024 * 1024;
+const STEP_BYTES = 4 * 1024 * 1024;
 
 /** Charged per read, so that a step over many small files is bounded too. */
 const MIN_BYTES_PER_READ = 32 * 1024;
@@ -29,7 +29,7 @@ export type SkipCounts = {
 export type DirectoryReader = {
   /** Finds what there is to read: at `changedPaths` (files or directories), or everywhere. */
   refresh(changedPaths?: string[]): void;
-  /** Reads about 8 MB, newest file first. */
+  /** Reads about 4 MB, newest file first. */
   runStep(): void;
   isComplete(): boolean;
   /** Returns true if the unread files cannot change the window at `now`. */

@@ -12,7 +12,6 @@ import {
   getWindowUsage,
   type WindowUsage,
 } from '../../domain/transcripts/estimatePct';
-import { parseLimitMessage } from '../../domain/transcripts/limitMessages';
 import type { WeeklyModelTotals } from '../../domain/transcripts/tokenTotals';
 import {
   archiveOldUsage,
@@ -61,7 +60,7 @@ export type ScanReport = {
 export type Scanner = {
   /** Finds what there is to read: at `changedPaths` (absolute; files or directories), or everywhere. It may be called at any time. */
   refresh(changedPaths?: string[]): void;
-  /** Reads about 8 MB, newest file first, and saves. Await one step before the next. If saving rejects, a later step saves again. */
+  /** Reads about 4 MB, newest file first, and saves. Await one step before the next. If saving rejects, a later step saves again. */
   runStep(): Promise<void>;
   isComplete(): boolean;
   /** Reads no file. The report follows the clock, so it changes at a reset. */
@@ -92,8 +91,7 @@ export async function openScanner({
   const reader = createDirectoryReader(directory, {
     host,
     state: storage.state,
-    parseLimitMessage: (text, time) =>
-      parseLimitMessage(text, time, getTimeZone()),
+    getTimeZone,
   });
   const weekLookupsByZone = new Map<string, (time: number) => string>();
 

@@ -9,7 +9,6 @@ import {
 } from '../../domain/transcripts/codexRows';
 import { parseJsonObject } from '../../domain/transcripts/jsonFields';
 import { recordReading } from '../../domain/transcripts/limitReadings';
-import type { ParseLimitMessage } from '../../domain/transcripts/limitRows';
 import {
   readStatusLineRow,
   STATUS_LINE_MARKERS,
@@ -36,7 +35,8 @@ const MARKERS_BY_FORMAT: Record<FileFormat, string[]> = {
 export type ReadContext = {
   host: TranscriptHost;
   state: ScanState;
-  parseLimitMessage: ParseLimitMessage;
+  /** Returns the zone of a limit message that prints none. */
+  getTimeZone: () => string;
 };
 
 /** Returns the stored cursor of `file`, unless another file has taken its path. */
@@ -77,7 +77,7 @@ function recordContent(
 }
 
 function recordLines(
-  { state, parseLimitMessage }: ReadContext,
+  { state, getTimeZone }: ReadContext,
   file: TranscriptFile,
   cursor: FileCursor,
   { lines, unterminatedLine }: ReadResult,
@@ -92,7 +92,7 @@ function recordLines(
     }
     return file.format === 'statusLine'
       ? readStatusLineRow(row, file.modifiedAt)
-      : readClaudeRow(row, parseLimitMessage);
+      : readClaudeRow(row, getTimeZone);
   }
 
   for (const line of lines) {

@@ -10,7 +10,7 @@ import {
   readTokenCount,
   type JsonObject,
 } from './jsonFields';
-import { readLimitRow, type ParseLimitMessage } from './limitRows';
+import { readLimitRow } from './limitRows';
 import { countPromptTokens, countTokens } from './tokenTotals';
 import { EMPTY_ROW, type RowResult } from './transcriptTypes';
 
@@ -23,7 +23,7 @@ const LONG_PROMPT_TOKEN_COUNT = 100_000;
 /** Reads one row of a Claude Code transcript. */
 export function readClaudeRow(
   row: JsonObject,
-  parseLimitMessage: ParseLimitMessage,
+  getTimeZone: () => string,
 ): RowResult {
   if (row.type !== 'assistant' || isCopiedFromFork(row)) {
     return EMPTY_ROW;
@@ -33,7 +33,7 @@ export function readClaudeRow(
     return null;
   }
   if (row.isApiErrorMessage === true) {
-    const readings = readLimitRow(row, time, parseLimitMessage);
+    const readings = readLimitRow(row, time, getTimeZone);
     return { response: null, readings };
   }
   const message = readObject(row.message);

@@ -11,12 +11,12 @@ import {
   type JsonObject,
 } from './jsonFields';
 import { createReadings } from './limitReadings';
-import type { MessageLimit } from './limitRows';
 import {
   EMPTY_ROW,
   type LimitKind,
   type ResponseRow,
   type RowResult,
+  type StatedLimit,
 } from './transcriptTypes';
 
 export const CODEX_MARKERS = [
@@ -178,7 +178,7 @@ function createResponse(
   };
 }
 
-function readLimits(rateLimits: JsonObject | null): MessageLimit[] {
+function readLimits(rateLimits: JsonObject | null): StatedLimit[] {
   // Any other id names the separate limit of one model.
   const limitId = readId(rateLimits?.limit_id) ?? ACCOUNT_LIMIT_ID;
   if (rateLimits === null || limitId !== ACCOUNT_LIMIT_ID) {

@@ -7,6 +7,7 @@ import type {
   TranscriptReading,
 } from './transcriptTypes';
 import type { UsageHistory } from './usageHistory';
+import type { UsageTimeline } from './usageTimeline';
 
 const ESTIMATE_STEP_MS = 10 * MINUTE_MS;
 
@@ -142,15 +143,27 @@ export function isWindowSettled(
       reading.resetsAt - WINDOW_DURATION_MS > unreadUntil &&
       (reading.resetsAt <= now || isInPeriod(reading, now)),
   );
-  if (hasLaterWindow) {
-    return true;
-  }
-  const times = history.ledger.timeline
-    .getResponses(unreadUntil, now)
-    .map(({ time }) => time)
-    .sort((a, b) => a - b);
-  return [...times, now].some(
-    (time, index) =>
-      time - (times[index - 1] ?? unreadUntil) >= WINDOW_DURATION_MS,
+  return (
+    hasLaterWindow || hasIdleGap(history.ledger.timeline, unreadUntil, now)
   );
+}
+
+/** Returns true if five hours between `from` and `to` pass without a response. */
+function hasIdleGap(
+  timeline: UsageTimeline,
+  from: number,
+  to: number,
+): boolean {
+  let gapStart = from;
+  while (gapStart + WINDOW_DURATION_MS <= to) {
+    const responses = timeline.getResponses(
+      gapStart + 1,
+      gapStart + WINDOW_DURATION_MS - 1,
+    );
+    if (responses.length === 0) {
+      return true;
+    }
+    gapStart = responses.reduce((last, { time }) => Math.max(last, time), 0);
+  }
+  return false;
 }

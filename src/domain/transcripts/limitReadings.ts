@@ -1,9 +1,9 @@
 import { MINUTE_MS, WEEK_MS } from '../time/durations';
 import { WINDOW_DURATION_MS } from '../usageWindow/windowState';
-import type { MessageLimit } from './limitRows';
 import type {
   LimitKind,
   ReadingSource,
+  StatedLimit,
   TranscriptReading,
 } from './transcriptTypes';
 
@@ -37,7 +37,7 @@ export function isInPeriod(
 
 /** Returns a reading for each of `limits` that has a reset. Percents are capped at 100. */
 export function createReadings(
-  limits: MessageLimit[],
+  limits: StatedLimit[],
   source: ReadingSource,
   readAt: number,
 ): TranscriptReading[] {

@@ -1,31 +1,23 @@
 import { readObject, readUnixTime, type JsonObject } from './jsonFields';
+import { parseLimitMessage } from './limitMessages';
 import { CLAUDE_LIMIT_KINDS, createReadings } from './limitReadings';
-import type { LimitKind, TranscriptReading } from './transcriptTypes';
-
-export type MessageLimit = {
-  kind: LimitKind;
-  pct: number | null;
-  resetsAt: number | null;
-};
-
-/** Returns the limits that `text`, printed at `time`, states. */
-export type ParseLimitMessage = (text: string, time: number) => MessageLimit[];
+import type { StatedLimit, TranscriptReading } from './transcriptTypes';
 
 /** Returns the readings of an API error row. An error that is not about a limit has none. */
 export function readLimitRow(
   row: JsonObject,
   time: number,
-  parseLimitMessage: ParseLimitMessage,
+  getTimeZone: () => string,
 ): TranscriptReading[] {
   const quotaLimits = readObject(row.quotaLimits);
   const limits =
     quotaLimits?.status === 'rejected'
       ? readRejectedLimit(quotaLimits)
-      : parseLimitMessage(getMessageText(row), time);
+      : parseLimitMessage(getMessageText(row), time, getTimeZone);
   return createReadings(limits, 'limitRow', time);
 }
 
-function readRejectedLimit(quotaLimits: JsonObject): MessageLimit[] {
+function readRejectedLimit(quotaLimits: JsonObject): StatedLimit[] {
   const kind = CLAUDE_LIMIT_KINDS.get(String(quotaLimits.rateLimitType));
   return kind === undefined
     ? []

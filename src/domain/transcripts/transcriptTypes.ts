@@ -17,6 +17,13 @@ export type LimitKind = 'session' | 'weekly';
 
 export type ReadingSource = 'statusLine' | 'codex' | 'limitRow';
 
+/** A limit as a row states it. */
+export type StatedLimit = {
+  kind: LimitKind;
+  pct: number | null;
+  resetsAt: number | null;
+};
+
 /** One statement by the assistant about a limit. */
 export type TranscriptReading = {
   kind: LimitKind;
