@@ -20,7 +20,7 @@ const ROW_B = buildAssistantRow({ id: 'b', output: 200 });
 const ROW_C = buildAssistantRow({ id: 'c', output: 400 });
 
 /** More than one step reads. */
-const PADDING_ROWS = Array(45).fill(buildUserRow('x'.repeat(100_000)));
+const PADDING_ROWS = Array(90).fill(buildUserRow('x'.repeat(100_000)));
 
 const buildRows = (count, time) =>
   Array.from({ length: count }, (_, index) =>
