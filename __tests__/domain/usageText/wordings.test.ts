@@ -87,6 +87,10 @@ test.each([
   ["You've hit your Opus weekly limit", 'Opus 100'],
   ["You've hit your Nova limit", 'Nova 100'],
   ["You've hit your 5-hour limit · resets 4pm", 'session 100 @13 16:00'],
+  [
+    "You've hit your usage limit for GPT-5.3-Codex-Spark. Try again at 2pm.",
+    'GPT-5.3-Codex-Spark 100',
+  ],
   ['Weekly limit reached', 'weekly 100'],
   [
     'Weekly limit reached. Your limit will reset at 4pm',
@@ -214,6 +218,24 @@ test.each([
     '현재 세션\n2시간 5분 후 재설정\n9% 사용됨\n모든 모델\n(토) 오후 3:00에 재설정\n5% 사용됨',
     'session 9 @13 14:05; weekly 5 @16 15:00',
   ],
+  [
+    'Current week (Research Preview for Teams)\n5% used',
+    'Research Preview for Teams 5',
+  ],
+  ['Weekly limit (Max plan)\n5% used', 'weekly 5'],
+  ['Weekly (7 day)\n31%\nWeekly Sonnet\n5%', 'weekly 31; Sonnet 5'],
+  [`${WEEK}Claude Code\n71% used`, WEEK_RESULT],
+  ['This week\nResets at 4:00 PM\nLimit reached', 'weekly 100 @13 16:00'],
+  [
+    "You've hit your weekly limit\nExtra usage\nResets Feb 1 at 9am",
+    'weekly 100',
+  ],
+  ['Rate limits remaining\n5h limit 68%', 'session 32'],
+  [
+    'Rate limits remaining\n5h 68% 4:25 PM\nWeekly 81% Jan 16\nGPT-5.3-Codex-Spark\n5h 100% 5:00 PM\nWeekly 99% Jan 20',
+    'session 32 @13 16:25; weekly 19; GPT-5.3-Codex-Spark 1',
+  ],
+  ['Current session 1,000% used', 'pct_out_of_range'],
   ['Current session 142% used', 'pct_out_of_range'],
   ['Current session -5% used', 'pct_out_of_range'],
   ['5h limit: 142% left', 'pct_out_of_range'],
@@ -240,6 +262,8 @@ test.each([
   ["You've hit your limit · resets 11am", 'stale_session_reset'],
   ['Weekly limit 9% used, resets Jan 11 at 9am', 'stale_weekly_reset'],
   ['Current session 9% used, resets 3pm (Mars/Olympus)', 'unknown_time_zone'],
+  ['Current session 9% used, resets 3pm (Europe/Sto', 'unknown_time_zone'],
+  ['Current session 9% used, resets 3pm PT', 'unknown_time_zone'],
   ['Current session 9% used, resets 3pm (constructor)', 'unknown_time_zone'],
 ])('%j warns with %s', (text, expected) => {
   expect(parseAtNoon(text).warnings).toEqual([expected]);

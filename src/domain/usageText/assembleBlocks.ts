@@ -9,6 +9,7 @@ import {
   findModelLine,
   parseLabelArgument,
   parseModelName,
+  type ModelName,
 } from './modelNames';
 import { parseNamedMessage } from './parseMessage';
 import { readLeadingResetPhrase } from './resetPhrase';
@@ -37,10 +38,21 @@ function getLastLine(text: string): string {
   return text.slice(text.lastIndexOf('\n') + 1);
 }
 
+function isOnOwnLine({ textBefore, textAfter }: Token): boolean {
+  return textBefore.endsWith('\n') && /^[\n:]/.test(textAfter);
+}
+
 function openBlock(assembly: Assembly, block: Block): void {
   assembly.blocks.push(block);
   assembly.current = block;
   assembly.hasMainLimit ||= ['session', 'weekly'].includes(block.limit);
+}
+
+function openGroup(assembly: Assembly, model: ModelName | null): void {
+  assembly.group = model && {
+    model: model.name,
+    expectedLimits: ['session', 'weekly'],
+  };
 }
 
 function isAwaitingReset({ origin, reset }: Block): boolean {
@@ -53,6 +65,12 @@ function findLabelModel(
   token: Token,
   limit: MainLimit,
 ): string | null {
+  const menuHeading = assembly.isRemaining
+    ? findModelLine(token.textBefore)
+    : null;
+  if (menuHeading?.isKnown) {
+    openGroup(assembly, menuHeading);
+  }
   const { group } = assembly;
   if (group?.expectedLimits.includes(limit)) {
     group.expectedLimits = limit === 'session' ? ['weekly'] : [];
@@ -66,8 +84,8 @@ function findLabelModel(
   if (limit === 'session') {
     return null;
   }
-  const argument = parseLabelArgument(token.textAfter);
-  return (argument ?? (assembly.hasMainLimit ? prefix : null))?.name ?? null;
+  const prefixName = assembly.hasMainLimit ? prefix?.name : null;
+  return parseLabelArgument(token.textAfter) ?? prefixName ?? null;
 }
 
 function addLabel(
@@ -78,9 +96,11 @@ function addLabel(
 ): void {
   const model = findLabelModel(assembly, token, limit);
   if (model === null) {
-    const isMenuRow = origin === 'shortLabel' && assembly.isRemaining;
-    assembly.isRemaining = isMenuRow;
-    openBlock(assembly, createBlock({ limit }, isMenuRow ? 'label' : origin));
+    // Under the heading of a menu, a short label cannot be a status line's.
+    openBlock(
+      assembly,
+      createBlock({ limit }, assembly.isRemaining ? 'label' : origin),
+    );
     return;
   }
   // A model's reading is its weekly percent, so its 5-hour row is skipped.
@@ -140,6 +160,17 @@ function addExhaustedMessage(assembly: Assembly, token: Token): void {
   if (isAwaitingReset(assembly.current)) {
     return;
   }
+  // In a panel, "Limit reached" stands in for the percent of its row.
+  const { current } = assembly;
+  if (
+    current.limit !== 'other' &&
+    current.origin === 'label' &&
+    current.percent === null &&
+    token.textBefore.trim() === ''
+  ) {
+    current.percent = EXHAUSTED_PERCENT;
+    return;
+  }
   const model = parseModelName(getLastLine(token.textBefore));
   const subject: BlockSubject = model?.isKnown
     ? { limit: 'model', model: model.name }
@@ -159,23 +190,18 @@ function addToken(assembly: Assembly, token: Token): void {
       return addLabel(assembly, token, 'weekly', 'shortLabel');
     case 'otherLabel':
       // A message may mention credits before it gives its reset.
-      if (!isAwaitingReset(assembly.current)) {
+      if (!isAwaitingReset(assembly.current) || isOnOwnLine(token)) {
         openBlock(assembly, createBlock({ limit: 'other' }, 'label'));
       }
       return;
-    case 'groupHeading': {
-      const model = parseModelName(getLastLine(token.textBefore));
-      assembly.group = model && {
-        model: model.name,
-        expectedLimits: ['session', 'weekly'],
-      };
+    case 'groupHeading':
+      openGroup(assembly, parseModelName(getLastLine(token.textBefore)));
       return openBlock(assembly, createBlock({ limit: 'other' }, 'label'));
-    }
     case 'remainingHeading':
       assembly.isRemaining = true;
       return;
     case 'namedMessage':
-      return openBlock(assembly, parseNamedMessage(token.text));
+      return openBlock(assembly, parseNamedMessage(token));
     case 'exhaustedMessage':
       return addExhaustedMessage(assembly, token);
     case 'exhaustedSuffix':

@@ -40,5 +40,6 @@ export const EXHAUSTED_PERCENT: BlockPercent = {
 /** Returns the number in the percent that `text` contains, or null if it has none. */
 export function parsePercentNumber(text: string): number | null {
   const match = /(-?\d+(?:[.,]\d+)?)\s?%/.exec(text);
-  return match && Number(match[1].replace(',', '.'));
+  // A comma before exactly three digits separates thousands; any other is a decimal comma.
+  return match && Number(match[1].replace(/,(?=\d{3}$)/, '').replace(',', '.'));
 }

@@ -16,6 +16,7 @@ const EDGE_PUNCTUATION = /^[\s()[\]·.,:>-]+|[\s()[\]·:]+$/g;
 const MARK = compilePattern(`^${joinWordings('modelPrefix')} | ${SUFFIX}$`);
 const NAME = /^[a-z][a-z\d.-]*(?: [a-z\d.-]+){0,3}$/i;
 const NOT_NAME = compilePattern(joinWordings('notModelName'));
+const PRODUCT_NAME = compilePattern(`^${joinWordings('productName')}$`);
 const KNOWN_NAME = compilePattern(`^(?:claude )?${FAMILY}`);
 /** Finds "Sonnet only" at the end of other text, where a line break was lost. */
 const TRAILING_MARKED_NAME = compilePattern(
@@ -43,7 +44,12 @@ export function parseModelName(line: string): ModelName | null {
   const label = TRAILING_MARKED_NAME.exec(trimmedLine)?.[0] ?? trimmedLine;
   const name = label.replace(MARK, '');
   const isTruncated = label === trimmedLine && line.length > MAX_LINE_LENGTH;
-  if (isTruncated || !NAME.test(name) || NOT_NAME.test(name)) {
+  if (
+    isTruncated ||
+    !NAME.test(name) ||
+    NOT_NAME.test(name) ||
+    PRODUCT_NAME.test(name)
+  ) {
     return null;
   }
   return {
@@ -53,12 +59,27 @@ export function parseModelName(line: string): ModelName | null {
   };
 }
 
-const LABEL_ARGUMENT = /^ ?(?:\(([^()]{1,60})\)|[·-]([^\n·:]{1,60}))/;
+const PARENTHESIZED_NAME = /^ ?\(([a-z][^()]{0,60})\)/i;
+const SEPARATED_NAME = /^ ?[·-]([^\n·:]{1,60})/;
+const ADJACENT_NAME = compilePattern(
+  `^[^\\S\\n]?(?:${joinWordings('modelLead')} )?(${FAMILY}(?:[.-][a-z\\d]{1,12}){0,6})`,
+);
 
-/** Returns the model in the text after a weekly label: "(Opus)" or "· Opus". */
-export function parseLabelArgument(text: string): ModelName | null {
-  const match = LABEL_ARGUMENT.exec(text);
-  return match && parseModelName((match[1] ?? match[2]).replace(/\n/g, ' '));
+/** Returns the known model that `text` begins with, as in "Weekly Opus" and "limit for Opus". */
+export function parseAdjacentName(text: string): string | null {
+  const match = ADJACENT_NAME.exec(text);
+  return match && capitalizeName(match[1]);
+}
+
+/** Returns the model in the text after a weekly label: "(Opus)", "· Opus" or "Opus". */
+export function parseLabelArgument(text: string): string | null {
+  const parenthesized = PARENTHESIZED_NAME.exec(text)?.[1].replace(/\n/g, ' ');
+  if (parenthesized !== undefined) {
+    const name = parenthesized.replace(MARK, '').trim();
+    return PRODUCT_NAME.test(name) ? null : capitalizeName(name);
+  }
+  const separated = SEPARATED_NAME.exec(text)?.[1] ?? '';
+  return parseModelName(separated)?.name ?? parseAdjacentName(text);
 }
 
 /** The number of lines above a value that are searched for its model's name. */

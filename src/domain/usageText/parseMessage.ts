@@ -5,7 +5,8 @@ import {
   type Block,
   type BlockSubject,
 } from './block';
-import { parseModelName } from './modelNames';
+import { parseAdjacentName, parseModelName } from './modelNames';
+import type { Token } from './tokenize';
 import { compilePattern, joinWordings } from './vocabulary';
 
 const EXHAUSTED_LEAD = compilePattern(`^${joinWordings('exhaustedLead')}`);
@@ -33,10 +34,12 @@ function parseSubject(limitName: string): BlockSubject {
 }
 
 /** Returns the block of a message such as "You've hit your weekly limit". */
-export function parseNamedMessage(text: string): Block {
+export function parseNamedMessage({ text, textAfter }: Token): Block {
+  const subject = parseSubject(text.replace(LEAD, ''));
+  const model = parseAdjacentName(textAfter);
   const value = EXHAUSTED_LEAD.test(text) ? 100 : parsePercentNumber(text);
   return createBlock(
-    parseSubject(text.replace(LEAD, '')),
+    model === null ? subject : { limit: 'model', model },
     'message',
     value === null ? null : { ...EXHAUSTED_PERCENT, value },
   );

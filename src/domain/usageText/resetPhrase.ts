@@ -41,8 +41,14 @@ const RELATIVE_DAY = compileSticky(
 const CLOCK_TIME = compileSticky(
   `(${MERIDIEM})? (\\d{1,2})(?:[:.](\\d\\d)(?::\\d\\d)?)?(?: (${MERIDIEM}))?`,
 );
+/** A zone without its parentheses: an offset, an IANA name (possibly cut off) or an abbreviation. */
+const BARE_ZONE = [
+  '(?:utc|gmt)(?:[+-][\\d:]{1,5})?',
+  '[a-z]{2,10}/[\\w/+-]{2,30}',
+  '(?:[ecmp][sd]?|ces?|[bijk]s)t\\b',
+].join('|');
 const ZONE_NAME = compileSticky(
-  ' (?:\\(([\\w/+:\\s-]{2,40})\\)|((?:utc|gmt)(?:[+-][\\d:]{1,5})?|[a-z]{2,10}/[\\w/+-]{2,30}))',
+  ` (?:\\(([\\w/+:\\s-]{2,40})\\)|\\(?(${BARE_ZONE}))`,
 );
 
 const MONTH = `(${MONTH_NAMES.join('|')})(?![a-z]{3})\\.?`;

@@ -1,4 +1,5 @@
 import { WEEK_MS } from '../time/durations';
+import type { UsageWindow } from '../usageWindow/usageWindowSchema';
 import type { WeeklyLimit } from './weeklyLimitSchema';
 
 export type WeekStatus = {
@@ -38,4 +39,15 @@ export function isWeekExhausted(
   now: number,
 ): boolean {
   return weeklyLimit !== null && getWeekStatus(weeklyLimit, now).pct === 100;
+}
+
+/** Returns true if the last paste had no session row, and no window ran in the week before it or since. */
+export function isWeeklyOnlyPlan(
+  weeklyLimit: WeeklyLimit | null,
+  latestWindow: UsageWindow | null,
+): boolean {
+  return (
+    weeklyLimit?.isWeeklyOnly === true &&
+    (latestWindow === null || latestWindow.end < weeklyLimit.readAt - WEEK_MS)
+  );
 }

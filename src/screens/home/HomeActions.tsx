@@ -1,27 +1,20 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { getQueuedItems } from '../../domain/queue/queuedItems';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { RootState } from '../../store/storeTypes';
+import { selectQueuedItems } from '../../store/queue/queueSelectors';
 import { openTab } from '../../store/ui/openTab';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import { openStartSheet } from '../../store/usageWindow/windowThunks';
 import { ActionTile } from './ActionTile';
-
-const selectQueuedCount = createSelector(
-  [(state: RootState) => state.tables.queueItems],
-  queueItems => getQueuedItems(queueItems).length,
-);
 
 /** Start is the primary button if `isStartPrimary`, and otherwise one of the tiles. */
 export function HomeActions({ isStartPrimary }: { isStartPrimary: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLargeText } = useResponsiveLayout();
-  const queuedCount = useAppSelector(selectQueuedCount);
+  const queuedCount = useAppSelector(state => selectQueuedItems(state).length);
   const startProps = {
     label: t('home.start'),
     onPress: () => dispatch(openStartSheet()),

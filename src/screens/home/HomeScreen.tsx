@@ -8,6 +8,7 @@ import { POSE_BY_WINDOW_STATE } from '../../domain/usageWindow/windowState';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTimedSelector } from '../../hooks/useTimedSelector';
+import { selectQueuedItems } from '../../store/queue/queueSelectors';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import {
   selectIsWeeklyOnly,
@@ -43,6 +44,10 @@ export function HomeScreen() {
   const isWeeklyOnly = useAppSelector(selectIsWeeklyOnly);
   const hasWeek = week !== null || hasModels;
   const isWeekLeading = week !== null && (week.pct === 100 || isWeeklyOnly);
+  const hasQueuedItems = useAppSelector(
+    state => selectQueuedItems(state).length > 0,
+  );
+  const hasKickoff = hasQueuedItems && !isRunning && week?.pct !== 100;
   const isWaitingForStart = !isRunning && !isWeekLeading;
 
   return (
@@ -84,14 +89,13 @@ export function HomeScreen() {
             <WindowHeadline
               usageWindow={usageWindow}
               windowState={windowState}
-              isRunning={isRunning}
             />
           )}
         </View>
         <View style={[styles.details, isWide && styles.column]}>
           <UsageCard usageWindow={usageWindow} hasWeek={hasWeek} />
-          {!isRunning && week?.pct !== 100 && <KickoffCard />}
-          <HomeActions isStartPrimary={isWaitingForStart} />
+          {hasKickoff && <KickoffCard />}
+          <HomeActions isStartPrimary={isWaitingForStart && !hasKickoff} />
           <FocusChainCard />
           {isWaitingForStart && (
             <Card>

@@ -15,6 +15,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useNow } from '../../hooks/useTimedSelector';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { CountdownHeadline, MessageHeadline, TimeCaption } from './Headline';
+import { WakeAlarmChip } from './WakeAlarmChip';
 
 /** Shows days and hours, and counts seconds on the last day. */
 function WeekCountdown({ end }: { end: number }) {
@@ -86,6 +87,7 @@ export function WeekHeadline({
           time={formatWeekdayTime(end, timeFormat)}
         />
       )}
+      <WakeAlarmChip />
     </CountdownHeadline>
   );
 }

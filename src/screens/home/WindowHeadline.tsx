@@ -15,13 +15,11 @@ type WindowHeadlineProps = {
   /** The window that has not ended yet, if any. */
   usageWindow: UsageWindow | null;
   windowState: WindowState;
-  isRunning: boolean;
 };
 
 export function WindowHeadline({
   usageWindow,
   windowState,
-  isRunning,
 }: WindowHeadlineProps) {
   const { t } = useTranslation();
   const timeFormat = useAppSelector(selectTimeFormat);
@@ -48,7 +46,7 @@ export function WindowHeadline({
     <CountdownHeadline>
       <Countdown end={end} />
       <TimeCaption lead={lead} time={formatClockTime(end, timeFormat)} />
-      {isRunning && <WakeAlarmChip />}
+      <WakeAlarmChip />
     </CountdownHeadline>
   );
 }

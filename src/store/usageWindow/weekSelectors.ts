@@ -5,7 +5,6 @@ import {
 } from '../../domain/resetPlan/resetPlans';
 import type { ResetPlan } from '../../domain/resetPlan/resetPlanSchema';
 import { getLiveRow } from '../../domain/tables/tables';
-import { WEEK_MS } from '../../domain/time/durations';
 import {
   getLatestModelPercents,
   getLimitWeekStart,
@@ -15,6 +14,7 @@ import type { WeeklyLimit } from '../../domain/weeklyLimit/weeklyLimitSchema';
 import {
   getWeekStatus,
   isWeekExhausted,
+  isWeeklyOnlyPlan,
   type WeekStatus,
 } from '../../domain/weeklyLimit/weekStatus';
 import { selectCurrentAccount } from '../accounts/accountSelectors';
@@ -38,14 +38,8 @@ export function selectIsWeekExhausted(state: RootState, now: number): boolean {
   return isWeekExhausted(selectWeeklyLimit(state), now);
 }
 
-/** True if the last paste had no session row, and no window ran in the week before it or since. */
 export function selectIsWeeklyOnly(state: RootState): boolean {
-  const weeklyLimit = selectWeeklyLimit(state);
-  const latestEnd = selectLatestWindow(state)?.end ?? -Infinity;
-  return (
-    weeklyLimit?.isWeeklyOnly === true &&
-    latestEnd < weeklyLimit.readAt - WEEK_MS
-  );
+  return isWeeklyOnlyPlan(selectWeeklyLimit(state), selectLatestWindow(state));
 }
 
 const selectLatestModelPercents = createSelector(

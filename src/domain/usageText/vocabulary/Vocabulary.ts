@@ -49,6 +49,8 @@ export type Wordings = {
   used?: string[];
   left?: string[];
 
+  /** Leads from a label or a message to the name of its model. */
+  modelLead?: string[];
   /** Marks the text after it, or before it, as a model's name. */
   modelPrefix?: string[];
   modelSuffix?: string[];
@@ -56,6 +58,8 @@ export type Wordings = {
   modelFamily?: string[];
   /** Text that contains one of these is not a model's name. */
   notModelName?: string[];
+  /** A plan or a product, which can stand where a model's name does. */
+  productName?: string[];
 };
 
 export type Vocabulary = Wordings & {

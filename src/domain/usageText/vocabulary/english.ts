@@ -4,6 +4,8 @@ import { PERCENT, type Vocabulary } from './Vocabulary';
 const FIVE = '5(?<!(?:in |\\dd |days? )5)';
 const BEFORE_VALUE = '(?=[\\s:·=(-]{0,4}(?:\\d[\\d.,]{0,5} %|reset))';
 
+const MODEL_FAMILIES = ['opus', 'sonnet', 'haiku', 'fable', 'luna', 'gpt'];
+
 export const ENGLISH: Vocabulary = {
   sessionLabel: [
     'current session',
@@ -22,7 +24,10 @@ export const ENGLISH: Vocabulary = {
     `session${BEFORE_VALUE}`,
     `${FIVE}(?<!\\d5)h${BEFORE_VALUE}`,
   ],
-  shortWeeklyLabel: [`week(?:ly)?${BEFORE_VALUE}`, 'weekly(?= [·(-])'],
+  shortWeeklyLabel: [
+    `week(?:ly)?${BEFORE_VALUE}`,
+    `weekly(?= (?:[·(-]|${MODEL_FAMILIES.join('|')}))`,
+  ],
   otherLabel: [
     'total cost',
     'extra usage(?: limit)?',
@@ -106,11 +111,18 @@ export const ENGLISH: Vocabulary = {
   // Codex brackets its bar, which tells the direction when "left" is cut off.
   left: ['left', 'remaining', '\\[ \\]'],
 
+  modelLead: ['for'],
   modelSuffix: ['only'],
-  modelFamily: ['opus', 'sonnet', 'haiku', 'fable', 'luna', 'gpt'],
+  modelFamily: MODEL_FAMILIES,
   notModelName: [
     'limit|usage|updated|learn',
     '\\b(?:the|your?|my|and|of|for|to|on|per|is|no|current|plan)\\b',
-    '^(?:free|pro|max|plus|team|claude|codex)$',
+  ],
+  productName: [
+    '(?:free|pro|max|plus|team)(?: \\d+x)?(?: plan)?',
+    'claude(?: code)?',
+    'codex',
+    'cowork',
+    'chats',
   ],
 };
