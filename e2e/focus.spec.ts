@@ -124,3 +124,11 @@ test('a finished focus appears in the stats', async ({ page }) => {
 
   await expect(page.getByLabel('Current streak, 1 day')).toBeVisible();
 });
+
+test('the control panel loads the playing loop', async ({ page }) => {
+  await page.setViewportSize({ width: 1400, height: 950 });
+
+  await page.goto('/?scenario=focus-running');
+
+  await expect(page.locator('audio')).toHaveJSProperty('duration', 22);
+});

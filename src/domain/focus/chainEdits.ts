@@ -36,7 +36,7 @@ export function saveChain(
   chain: FocusChain,
   timeZone: string,
 ): Edit[] {
-  const { id, updatedAt, deletedAt, ...fields } = chain;
+  const { id } = chain;
   const storedPhaseCount = tables.focusChains[id].finishedPhases.length;
   const sessionEdits = chain.finishedPhases
     .slice(storedPhaseCount)
@@ -53,5 +53,5 @@ export function saveChain(
         state: phase.state,
       }),
     );
-  return [...sessionEdits, updateRow('focusChains', id, fields)];
+  return [...sessionEdits, updateRow('focusChains', id, chain)];
 }

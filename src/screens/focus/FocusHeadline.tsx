@@ -1,36 +1,42 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BAT_HEIGHT, BAT_WIDTH } from '../../components/bat/batJoints';
 import { StillBat } from '../../components/bat/StillBat';
 import type { BatPose } from '../../domain/usageWindow/windowState';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFaceId } from '../../store/pro/proSelectors';
 
-/** In a shorter window the bat would push the primary button out of view. */
-const BAT_MIN_WINDOW_HEIGHT = 800;
-const BAT_WIDTH_RATIO = 0.22;
+const MIN_BAT_HEIGHT = 72;
+const MAX_BAT_HEIGHT = 220;
 
 type FocusHeadlineProps = { pose: BatPose; title: string; description: string };
 
+/** The bat takes only spare height, so it never pushes the primary button out of view. */
 export function FocusHeadline({
   pose,
   title,
   description,
 }: FocusHeadlineProps) {
   const faceId = useAppSelector(selectFaceId);
-  const { height } = useWindowDimensions();
-  const { isLargeText } = useResponsiveLayout();
+  const [batHeight, setBatHeight] = useState(0);
   return (
     <View style={styles.headline}>
-      {height >= BAT_MIN_WINDOW_HEIGHT && !isLargeText && (
-        <View aria-hidden>
-          <StillBat
-            faceId={faceId}
-            pose={pose}
-            width={height * BAT_WIDTH_RATIO}
-          />
-        </View>
-      )}
+      <View
+        aria-hidden
+        onLayout={event => setBatHeight(event.nativeEvent.layout.height)}
+        style={styles.batArea}
+      >
+        {batHeight >= MIN_BAT_HEIGHT && (
+          <View style={[StyleSheet.absoluteFill, styles.bat]}>
+            <StillBat
+              faceId={faceId}
+              pose={pose}
+              width={(batHeight * BAT_WIDTH) / BAT_HEIGHT}
+            />
+          </View>
+        )}
+      </View>
       <AppText
         variant="display"
         role="heading"
@@ -48,12 +54,8 @@ export function FocusHeadline({
 }
 
 const styles = StyleSheet.create({
-  headline: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    paddingVertical: 8,
-  },
+  headline: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingBottom: 8 },
+  batArea: { flexGrow: 1, maxHeight: MAX_BAT_HEIGHT },
+  bat: { alignItems: 'center' },
   title: { fontSize: 24 },
 });

@@ -8,6 +8,7 @@ import {
   formatPhaseTitle,
 } from '../../domain/focus/chainProgress';
 import { HOUR_MS } from '../../domain/time/durations';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { GUTTER } from '../../theme/layout';
@@ -21,6 +22,7 @@ import { PhaseRing } from './PhaseRing';
 import { useChainProgress } from './useChainProgress';
 
 const RING_HEIGHT_RATIO = 0.32;
+const LARGE_TEXT_RING_HEIGHT_RATIO = 0.42;
 const RING_STROKE_WIDTH = 10;
 /** The text inside the ring has a fixed area, so it scales less than other text. */
 const MAX_RING_FONT_SCALE = 1.3;
@@ -31,13 +33,17 @@ const LONG_COUNTDOWN_RATIO = 0.175;
 export function RunningChain() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const { isLargeText } = useResponsiveLayout();
   const timeFormat = useAppSelector(selectTimeFormat);
   const { progress, now } = useChainProgress();
   if (progress === null) {
     return null;
   }
   const { chain, phase } = progress;
-  const ringSize = Math.min(height * RING_HEIGHT_RATIO, width - 2 * GUTTER);
+  const ringRatio = isLargeText
+    ? LARGE_TEXT_RING_HEIGHT_RATIO
+    : RING_HEIGHT_RATIO;
+  const ringSize = Math.min(height * ringRatio, width - 2 * GUTTER);
   const countdownRatio =
     phase.end - phase.start < HOUR_MS
       ? SHORT_COUNTDOWN_RATIO
