@@ -6,13 +6,13 @@ import DraggableFlatList, {
 import type { QueueGroup } from '../../domain/queue/queueGroups';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectQueueGroups } from '../../store/queue/queueSelectors';
+import { GUTTER } from '../../theme/layout';
 import { buildListEntries, getEntryKey, type ListEntry } from './listEntries';
 import { QueueGroupHeader } from './QueueGroupHeader';
 import { QueueRow } from './QueueRow';
 import { useGroupDrag } from './useGroupDrag';
 
-/** `bottomInset` is the height of the controls that float over the end of the list. */
-export function QueueList({ bottomInset }: { bottomInset: number }) {
+export function QueueList() {
   const groups = useAppSelector(selectQueueGroups);
   const entries = useMemo(
     () => buildListEntries(groups, getEntryKey),
@@ -25,13 +25,11 @@ export function QueueList({ bottomInset }: { bottomInset: number }) {
       data={entries}
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
-      scrollIndicatorInsets={{ bottom: bottomInset }}
       initialNumToRender={14}
       windowSize={5}
-      autoscrollThreshold={bottomInset}
       containerStyle={styles.list}
       style={styles.list}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
+      contentContainerStyle={styles.content}
     />
   );
 }
@@ -54,4 +52,7 @@ function renderEntry({
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: 2 * GUTTER },
+});

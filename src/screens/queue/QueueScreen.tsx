@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -29,7 +28,6 @@ export function QueueScreen() {
   const isEmpty = useAppSelector(
     state => selectQueuedItems(state).length === 0,
   );
-  const [toolbarHeight, setToolbarHeight] = useState(tabBarTop + BUTTON_HEIGHT);
   const openForm = () => dispatch(sheetOpened({ name: 'queueItem' }));
 
   return (
@@ -57,12 +55,9 @@ export function QueueScreen() {
         </View>
       ) : (
         <>
-          <QueueList bottomInset={toolbarHeight + 2 * GUTTER} />
+          <QueueList />
           <View
             style={[styles.toolbar, { paddingBottom: tabBarTop + TOOLBAR_GAP }]}
-            onLayout={event =>
-              setToolbarHeight(event.nativeEvent.layout.height)
-            }
           >
             <View style={styles.compose}>
               <ComposeButton />
@@ -117,10 +112,6 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     empty: { flexGrow: 1, maxWidth: 330, alignSelf: 'center' },
     toolbar: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      bottom: 0,
       flexDirection: 'row',
       alignItems: 'center',
       gap: TOOLBAR_GAP,
