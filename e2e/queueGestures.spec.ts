@@ -123,3 +123,20 @@ test('a drag reorders rows that were mounted after scrolling', async ({
     ['Idea 603', 'Idea 803', 'Idea 703', 'Idea 903'],
   );
 });
+
+test('a row held at the bottom edge scrolls to the end of its group', async ({
+  page,
+}) => {
+  await openScenario(page, 'queue-2000');
+  await openTab(page, 'Queue');
+
+  await dragByTouch(page, page.getByTestId('drag-handle-item-801'), {
+    y: 190,
+    beforeRelease: () =>
+      expect(getButton(page, 'Idea 1901')).toBeInViewport({ ratio: 1 }),
+  });
+
+  await expect(
+    page.getByRole('button', { name: /^Idea (8|18|19)01$/ }),
+  ).toHaveText(['Idea 1801', 'Idea 1901', 'Idea 801']);
+});

@@ -1,7 +1,11 @@
 const STEP_COUNT = 16;
 
 /** Touches the center of `locator`, moves by `x` and `y` points over several frames, and releases. */
-export async function dragByTouch(page, locator, { x = 0, y = 0 }) {
+export async function dragByTouch(
+  page,
+  locator,
+  { x = 0, y = 0, beforeRelease = async () => {} },
+) {
   const box = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
 
@@ -23,6 +27,7 @@ export async function dragByTouch(page, locator, { x = 0, y = 0 }) {
       },
     ]);
   }
+  await beforeRelease();
   await sendTouch('touchEnd', []);
   await session.detach();
 }
