@@ -13,16 +13,16 @@ const DISTANCE_PER_FRAME = 8;
 
 /** Returns -1 or 1 while the dragged row is held at the top or bottom edge and its group continues there, otherwise 0. */
 function getScrollDirection(values: DragValues, range: GroupRange): number {
-  const rowTop = values.hoverOffset.get() - values.scrollOffset.get();
-  const rowBottom = rowTop + values.activeCellSize.get();
-  const translation = values.touchTranslate.get();
-  const dropIndex = values.spacerIndexAnim.get();
+  const rowTop = values.hoverOffset.value - values.scrollOffset.value;
+  const rowBottom = rowTop + values.activeCellSize.value;
+  const translation = values.touchTranslate.value;
+  const dropIndex = values.spacerIndexAnim.value;
   if (translation < 0 && rowTop < EDGE_DISTANCE) {
     return dropIndex > range.firstIndex ? -1 : 0;
   }
   if (
     translation > 0 &&
-    rowBottom > values.containerSize.get() - EDGE_DISTANCE
+    rowBottom > values.containerSize.value - EDGE_DISTANCE
   ) {
     return dropIndex < range.lastIndex ? 1 : 0;
   }
@@ -44,13 +44,10 @@ export function startAutoscroll(
     const direction = getScrollDirection(values, range);
     if (direction !== 0) {
       scrollToOffset(
-        values.scrollOffset.get() + direction * DISTANCE_PER_FRAME,
+        values.scrollOffset.value + direction * DISTANCE_PER_FRAME,
       );
     }
-    // The list resets `activeIndexAnim` when a change of its data cancels the drag.
-    if (values.activeIndexAnim.get() >= 0) {
-      frameId = requestAnimationFrame(handleFrame);
-    }
+    frameId = requestAnimationFrame(handleFrame);
   }
 
   return () => cancelAnimationFrame(frameId);

@@ -45,7 +45,8 @@ export function useGroupDrag(
   const listRef: DragProps['ref'] = useRef(null);
   const stopAutoscroll = useRef<(() => void) | null>(null);
 
-  useEffect(() => () => stopAutoscroll.current?.(), []);
+  // A change of `entries` can cancel a drag without a release.
+  useEffect(() => () => stopAutoscroll.current?.(), [entries]);
 
   // The list displaces only the cells in its viewable range, and drops only among them.
   function limitRangeToGroup(): void {
@@ -74,6 +75,7 @@ export function useGroupDrag(
         limitRangeToGroup();
         // The list keeps the translation of an earlier pan that moved no item.
         values.touchTranslate.set(0);
+        stopAutoscroll.current?.();
         stopAutoscroll.current = startAutoscroll(
           values,
           groupRange.current,
