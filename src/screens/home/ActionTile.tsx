@@ -35,7 +35,7 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps) {
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     tile: {
-      minHeight: 64,
+      minHeight: 60,
       alignItems: 'center',
       paddingVertical: 8,
       borderRadius: CARD_RADIUS,
@@ -43,7 +43,7 @@ function createStyles(colors: Colors) {
       backgroundColor: colors.surface,
       boxShadow: CARD_SHADOW,
     },
-    column: { flex: 1, justifyContent: 'center', gap: 5 },
+    column: { flex: 1, justifyContent: 'center', gap: 4 },
     row: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER },
     label: { fontWeight: '500', letterSpacing: -0.2 },
   });

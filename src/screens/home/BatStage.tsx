@@ -9,7 +9,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectFaceId } from '../../store/pro/proSelectors';
 import { useColors } from '../../theme/ThemeContext';
 
-const MIN_HEIGHT = 120;
+const MIN_HEIGHT = 92;
 
 /** The bat and its glow. It takes the height that the rest of Home leaves, so it shrinks first. */
 export function BatStage({ pose }: { pose: BatPose }) {

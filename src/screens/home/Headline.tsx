@@ -2,6 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The text under the bat when there is nothing to count down to. */
 export function MessageHeadline({
   title,
@@ -32,12 +34,12 @@ export function TimeCaption({ lead, time }: { lead: string; time: string }) {
   return (
     <AppText color="textMuted" isCentered>
       {lead}
-      <AppText isBold>{time}</AppText>
+      <AppText isBold>{time.replace(/ /g, NO_BREAK_SPACE)}</AppText>
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', paddingBottom: 6 },
+  headline: { alignItems: 'center', paddingBottom: 2 },
   message: { gap: 8, paddingHorizontal: 24, paddingTop: 8, paddingBottom: 18 },
 });
