@@ -1,4 +1,4 @@
-import { ACCOUNT_ID, buildRow } from '../dev/scenarios/rowBuilders';
+import { buildWeeklyLimit } from '../dev/scenarios/weekRowBuilders';
 import { getAccounts } from '../src/domain/accounts/accounts';
 import { t } from '../src/i18n/i18n';
 import { buildTables } from './tables';
@@ -8,16 +8,6 @@ export function buildGlanceState(rowsByTable = {}, faceId = 'classic') {
   return { tables, accounts: getAccounts(tables.accounts), faceId, t };
 }
 
-export function buildWeekRows(pct, resetsAt) {
-  return [
-    {
-      ...buildRow(ACCOUNT_ID),
-      accountId: ACCOUNT_ID,
-      pct,
-      resetsAt,
-      isResetApproximate: false,
-      source: 'paste',
-      readAt: 0,
-    },
-  ];
+export function buildWeekRows(pct, resetsAt, fields = {}) {
+  return [buildWeeklyLimit({ pct, resetsAt, readAt: 0, ...fields })];
 }

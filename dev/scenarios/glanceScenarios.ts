@@ -1,11 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/durations';
 import type { Scenario, ScenarioRows } from './applyScenario';
-import {
-  ACCOUNT_ID,
-  buildDeviceSettings,
-  buildPastedWindow,
-  buildRow,
-} from './rowBuilders';
+import { buildDeviceSettings, buildPastedWindow } from './rowBuilders';
+import { buildWeeklyLimit } from './weekRowBuilders';
 
 function buildAlarmRows(now: number): ScenarioRows {
   const usageWindow = buildPastedWindow(now + 2 * HOUR_MS, 42, now);
@@ -24,15 +20,7 @@ export const GLANCE_SCENARIOS: Record<string, Scenario> = {
   'alarm-blocked': now => ({
     ...buildAlarmRows(now),
     weeklyLimits: [
-      {
-        ...buildRow(ACCOUNT_ID),
-        accountId: ACCOUNT_ID,
-        pct: 100,
-        resetsAt: now + 2 * DAY_MS,
-        isResetApproximate: false,
-        source: 'paste',
-        readAt: now,
-      },
+      buildWeeklyLimit({ pct: 100, resetsAt: now + 2 * DAY_MS, readAt: now }),
     ],
   }),
 };

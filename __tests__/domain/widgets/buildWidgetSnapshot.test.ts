@@ -146,6 +146,23 @@ test('an exhausted week without a known reset names no time', () => {
   });
 });
 
+test('a plan with only a weekly limit shows the week and no Start', () => {
+  const weeklyLimits = buildWeekRows(18, MONDAY, { isWeeklyOnly: true });
+
+  expect(getEntries({ weeklyLimits })[0]).toMatchObject({
+    caption: { text: 'Resets ', instant: MONDAY },
+    startAction: null,
+  });
+});
+
+test('an estimated end is labeled as one', () => {
+  const [entry] = getEntries({
+    usageWindows: [buildUsageWindow({ end: END, endBasis: 'estimate' })],
+  });
+
+  expect(entry.caption.text).toBe('Resets around ');
+});
+
 test('the default account comes first, and several accounts show their names', () => {
   const accounts = [
     buildAccount({ isDefault: false }),

@@ -10,6 +10,7 @@ import {
 import {
   getWeekStatus,
   isWeekExhausted,
+  isWeeklyOnlyPlan,
   type WeekStatus,
 } from '../weeklyLimit/weekStatus';
 import {
@@ -22,7 +23,7 @@ import {
 } from './displayParts';
 import type { TimedLabel } from './displaySchemas';
 import type { AccountLimits, GlanceState } from './glanceState';
-import type { WidgetEntry } from './widgetSnapshotSchema';
+import type { Meter, WidgetEntry } from './widgetSnapshotSchema';
 
 /** The system's timer text has no days field, so the weekly reset counts down on its last day only. */
 export const WEEK_COUNTDOWN_LEAD_MS = DAY_MS;
@@ -61,7 +62,7 @@ function summarizeExhaustedWeek(
 }
 
 function summarizeRunningWindow(
-  { start, end, sessionPct }: UsageWindow,
+  { start, end, endBasis, sessionPct }: UsageWindow,
   pose: BatPose,
   t: TFunction,
 ): Summary {
@@ -69,11 +70,16 @@ function summarizeRunningWindow(
     sessionPct === 100
       ? t('glance.status.limitReached')
       : t(`home.pose.${pose}`);
+  const isEndApproximate =
+    endBasis === 'approximate' || endBasis === 'estimate';
   return {
     status,
     countdown: { start, end },
     headline: status,
-    caption: buildTimeLabel(t('glance.caption.resetsAt'), end),
+    caption: buildTimeLabel(
+      t(`glance.caption.${isEndApproximate ? 'resetsAround' : 'resetsAt'}`),
+      end,
+    ),
     startAction: null,
   };
 }
@@ -92,6 +98,20 @@ function summarizeNoWindow(
   };
 }
 
+function summarizeWeeklyOnlyPlan(
+  weekMeter: Meter,
+  weekCaption: TimedLabel | null,
+  t: TFunction,
+): Summary {
+  return {
+    status: t('home.pose.awake'),
+    countdown: null,
+    headline: t('home.pose.awake'),
+    caption: weekCaption ?? buildPlainLabel(weekMeter.summary),
+    startAction: null,
+  };
+}
+
 function buildWeekCaption(
   { resetsAt, isResetEstimated }: WeekStatus,
   isResetApproximate: boolean,
@@ -99,7 +119,7 @@ function buildWeekCaption(
 ): TimedLabel | null {
   const text =
     isResetEstimated || isResetApproximate
-      ? t('glance.caption.weekResetsAround')
+      ? t('glance.caption.resetsAround')
       : t('glance.caption.weekResets');
   return resetsAt === null ? null : buildWeekdayLabel(text, resetsAt);
 }
@@ -118,6 +138,12 @@ export function buildWidgetEntry(
   const pose = POSE_BY_WINDOW_STATE[windowState];
   const runningWindow = pose === 'awake' ? null : usageWindow;
   const week = weeklyLimit ? getWeekStatus(weeklyLimit, instant) : UNKNOWN_WEEK;
+  const weekMeter = buildMeter(t('glance.meter.week'), week.pct, t);
+  const weekCaption = buildWeekCaption(
+    week,
+    weeklyLimit?.isResetApproximate ?? false,
+    t,
+  );
 
   function buildSummary(): Summary {
     if (isWeekExhausted(weeklyLimit, instant)) {
@@ -125,6 +151,9 @@ export function buildWidgetEntry(
     }
     if (runningWindow !== null) {
       return summarizeRunningWindow(runningWindow, pose, t);
+    }
+    if (isWeeklyOnlyPlan(weeklyLimit, usageWindow)) {
+      return summarizeWeeklyOnlyPlan(weekMeter, weekCaption, t);
     }
     if (isStale) {
       return summarizeNoWindow('stale', account.id, t);
@@ -144,11 +173,7 @@ export function buildWidgetEntry(
         t,
         runningWindow.isPctEstimated,
       ),
-    weekMeter: buildMeter(t('glance.meter.week'), week.pct, t),
-    weekCaption: buildWeekCaption(
-      week,
-      weeklyLimit?.isResetApproximate ?? false,
-      t,
-    ),
+    weekMeter,
+    weekCaption,
   };
 }

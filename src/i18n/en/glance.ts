@@ -8,10 +8,10 @@ export const glance = {
   // A time follows each text that ends in a space.
   caption: {
     resetsAt: 'Resets at ',
+    resetsAround: 'Resets around ',
     back: 'Back ',
     weekUsedUp: 'The week is used up',
     weekResets: 'Resets ',
-    weekResetsAround: 'Resets around ',
   },
   meter: {
     window: 'Window',
