@@ -146,6 +146,15 @@ test('an exhausted week without a known reset names no time', () => {
   });
 });
 
+test('a weekly percent without a known reset expires after a week', () => {
+  const entries = getEntries({ weeklyLimits: buildWeekRows(100, null) });
+
+  expect(entries[1]).toMatchObject({
+    startsAt: parseTime('2027-01-20 12:00'),
+    weekMeter: { value: '–' },
+  });
+});
+
 test('a plan with only a weekly limit shows the week and no Start', () => {
   const weeklyLimits = buildWeekRows(18, MONDAY, { isWeeklyOnly: true });
 

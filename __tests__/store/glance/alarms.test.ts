@@ -91,6 +91,12 @@ test('no alarm is set while the weekly limit outlasts the window', async () => {
   expect([getStatus(app), getAlarmTimes(app)]).toEqual(['blocked', []]);
 });
 
+test('no alarm is offered while the weekly limit outlasts the window', async () => {
+  const app = await launchStore('week-exhausted');
+
+  expect(getStatus(app)).toBe('unavailable');
+});
+
 test('the alarm is set if the exhausted week resets with the window', async () => {
   const app = await launchStore('alarm-blocked');
 

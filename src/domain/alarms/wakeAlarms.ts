@@ -9,18 +9,19 @@ import type { GlanceState } from '../widgets/glanceState';
 
 export type WakeAlarm = { fireAt: number; title: string };
 
-/** `blocked`: the user asked for the alarm, but the weekly limit outlasts the window. */
-export type WakeAlarmState = 'off' | 'on' | 'blocked';
+/** While the weekly limit outlasts the window, a chosen alarm is `blocked` and any other `unavailable`. */
+export type WakeAlarmState = 'off' | 'on' | 'blocked' | 'unavailable';
 
 export function getWakeAlarmState(
   tables: Tables,
   { id, accountId, end }: UsageWindow,
 ): WakeAlarmState {
-  if (!getDeviceSettings(tables).alarmWindowIds.includes(id)) {
-    return 'off';
-  }
+  const isChosen = getDeviceSettings(tables).alarmWindowIds.includes(id);
   const weeklyLimit = getLiveRow(tables.weeklyLimits, accountId);
-  return isWeekExhausted(weeklyLimit, end) ? 'blocked' : 'on';
+  if (isWeekExhausted(weeklyLimit, end)) {
+    return isChosen ? 'blocked' : 'unavailable';
+  }
+  return isChosen ? 'on' : 'off';
 }
 
 /** Turns the alarm of the window `windowId` on or off, and forgets the windows that have ended. */

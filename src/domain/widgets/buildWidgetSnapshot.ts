@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/accountSchema';
 import { buildHomeLink } from '../links/links';
+import { WEEK_MS } from '../time/durations';
 import {
   HEADS_UP_LEAD_MS,
   RESET_STATE_DURATION_MS,
@@ -33,8 +34,10 @@ export function getTransitionInstants(
       end + RESET_STATE_DURATION_MS,
     );
   }
-  const resetsAt = weeklyLimit && getWeekStatus(weeklyLimit, now).resetsAt;
-  if (resetsAt !== null) {
+  if (weeklyLimit !== null) {
+    // A percent without a reset expires a week after its reading.
+    const resetsAt =
+      getWeekStatus(weeklyLimit, now).resetsAt ?? weeklyLimit.readAt + WEEK_MS;
     instants.push(resetsAt - WEEK_COUNTDOWN_LEAD_MS, resetsAt);
   }
   return instants.filter(instant => instant > now).sort((a, b) => a - b);

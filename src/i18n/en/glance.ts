@@ -33,7 +33,7 @@ export const glance = {
     titleWithAccount: '{{account}} has reset',
     chip: 'Wake me for this reset',
     chipOn: 'Alarm set for {{time}}',
-    blocked: 'It won’t ring: your weekly limit lasts past this reset.',
+    blocked: 'Your {{time}} alarm won’t ring: the week is used up.',
     denied: 'It can’t ring: alarms are off for Batnap.',
     failed: 'Couldn’t set the alarm. Turn it off and on to try again.',
   },

@@ -25,10 +25,13 @@ function WindowAlarmChip({ usageWindow }: { usageWindow: UsageWindow }) {
   const status = useAppSelector(state =>
     selectWakeAlarmStatus(state, usageWindow),
   );
-  if (status === 'unsupported') {
+  if (status === 'unavailable') {
     return null;
   }
   const time = formatClockTime(usageWindow.end, timeFormat);
+  if (status === 'blocked') {
+    return <AlarmProblem message={t('glance.alarm.blocked', { time })} />;
+  }
   return (
     <View>
       <View style={styles.chips}>
@@ -52,12 +55,18 @@ function WindowAlarmChip({ usageWindow }: { usageWindow: UsageWindow }) {
           />
         )}
       </View>
-      {status !== 'off' && status !== 'on' && (
-        <AppText role="alert" variant="caption" color="warning" isCentered>
-          {t(`glance.alarm.${status}`)}
-        </AppText>
+      {(status === 'denied' || status === 'failed') && (
+        <AlarmProblem message={t(`glance.alarm.${status}`)} />
       )}
     </View>
+  );
+}
+
+function AlarmProblem({ message }: { message: string }) {
+  return (
+    <AppText role="alert" variant="caption" color="warning" isCentered>
+      {message}
+    </AppText>
   );
 }
 

@@ -18,8 +18,7 @@ export function selectGlanceState(state: RootState): GlanceState {
   };
 }
 
-export type WakeAlarmStatus =
-  WakeAlarmState | 'unsupported' | 'denied' | 'failed';
+export type WakeAlarmStatus = WakeAlarmState | 'denied' | 'failed';
 
 /** Returns whether the alarm of `usageWindow` will ring, or why not. */
 export function selectWakeAlarmStatus(
@@ -28,7 +27,7 @@ export function selectWakeAlarmStatus(
 ): WakeAlarmStatus {
   const { alarmPermission, hasAlarmError } = state.glance;
   if (alarmPermission === 'unsupported') {
-    return 'unsupported';
+    return 'unavailable';
   }
   const alarmState = getWakeAlarmState(state.tables, usageWindow);
   if (alarmState !== 'on') {
