@@ -1,7 +1,6 @@
-// Usage: node BUNDLE DIRECTORY NOW_ISO
+// Usage: node BUNDLE DIRECTORY STATE_DIRECTORY NOW_ISO
 // Runs the scanner as the Mac app does, with its state in files, and prints `ResidentDurations`.
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { createNodeTranscriptHost } from '../../dev/companion/createNodeTranscriptHost';
 import {
@@ -13,20 +12,26 @@ import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import { getMedian } from '../bench/Benchmark';
 
 export type ResidentDurations = {
-  coldScanMs: number;
+  /** From opening the scanner to a complete report. */
+  launchMs: number;
   changedPathRefreshMs: number;
   fullListingRefreshMs: number;
 };
 
-const APPEND_COUNT = 200;
+/** Enough to fill the journal, so that the run includes a new snapshot. */
+const CHANGED_PATH_REFRESH_COUNT = 1100;
+/** The app lists every file only at launch and after it has missed events. */
+const FULL_LISTING_REFRESH_COUNT = 11;
 
-const [directory, nowText] = process.argv.slice(2);
+const [directory, stateDirectory, nowText] = process.argv.slice(2);
 const sessionPath = path.join(directory, 'projects', 'appended.jsonl');
-const stateDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'batnap-bench-'));
 let appendedCount = 0;
 
 const store: KeyValueStore = {
-  getItem: async () => null,
+  async getItem(key) {
+    const filePath = path.join(stateDirectory, key);
+    return fs.existsSync(filePath) ? fs.readFileSync(filePath, 'utf8') : null;
+  },
   async setItem(key, value) {
     const filePath = path.join(stateDirectory, key);
     fs.writeFileSync(`${filePath}.tmp`, value);
@@ -40,7 +45,7 @@ const clock: ScannerOptions['clock'] = {
 };
 
 function appendResponse(): void {
-  const id = `appended-${appendedCount++}`;
+  const id = `appended-${process.pid}-${appendedCount++}`;
   const message = {
     id,
     model: 'claude-opus-4-6',
@@ -64,15 +69,20 @@ async function runRefresh(scanner: Scanner, changedPaths?: string[]) {
 
 async function measureScanner(): Promise<ResidentDurations> {
   const host = createNodeTranscriptHost();
+  const start = performance.now();
   const scanner = await openScanner({ directory, host, store, clock });
-  const coldScan = await runRefresh(scanner);
+  const firstScan = await runRefresh(scanner);
+  const launchMs = performance.now() - start;
 
-  async function measureAppends(changedPaths?: string[]): Promise<number> {
+  async function measureAppends(
+    count: number,
+    changedPaths?: string[],
+  ): Promise<number> {
     const durations: number[] = [];
-    while (durations.length < APPEND_COUNT) {
+    while (durations.length < count) {
       appendResponse();
       const refresh = await runRefresh(scanner, changedPaths);
-      if (refresh.responseCount !== coldScan.responseCount + appendedCount) {
+      if (refresh.responseCount !== firstScan.responseCount + appendedCount) {
         throw new Error(`The refresh missed response ${appendedCount}.`);
       }
       durations.push(refresh.durationMs);
@@ -81,15 +91,14 @@ async function measureScanner(): Promise<ResidentDurations> {
   }
 
   return {
-    coldScanMs: coldScan.durationMs,
-    changedPathRefreshMs: await measureAppends([sessionPath]),
-    fullListingRefreshMs: await measureAppends(),
+    launchMs,
+    changedPathRefreshMs: await measureAppends(CHANGED_PATH_REFRESH_COUNT, [
+      sessionPath,
+    ]),
+    fullListingRefreshMs: await measureAppends(FULL_LISTING_REFRESH_COUNT),
   };
 }
 
 void measureScanner()
   .then(durations => console.log(JSON.stringify(durations)))
-  .finally(() => {
-    fs.rmSync(sessionPath, { force: true });
-    fs.rmSync(stateDirectory, { recursive: true });
-  });
+  .finally(() => fs.rmSync(sessionPath, { force: true }));

@@ -41,6 +41,22 @@ function getFormat(relativePath: string): FileFormat {
   return CODEX_PATH_PATTERN.test(relativePath) ? 'codex' : 'claude';
 }
 
+function createEntry(
+  { path, size, modifiedAt, fileId }: FileInfo,
+  directory: string,
+): TranscriptFile {
+  const relativePath = path.slice(directory.length);
+  const pathKey = hashText(relativePath);
+  return {
+    path,
+    size,
+    modifiedAt,
+    fileId,
+    pathKey,
+    format: getFormat(relativePath),
+  };
+}
+
 export function createFileIndex(
   host: TranscriptHost,
   directoryPath: string,
@@ -53,27 +69,24 @@ export function createFileIndex(
   const filesByPath = new Map<string, TranscriptFile>();
   let roots: string[] = [];
 
-  /** Returns false if `path` cannot be read. */
-  function addFiles(path: string): boolean {
-    const files = host.listFiles(path, SUFFIXES);
-    for (const file of files ?? []) {
-      const relativePath = file.path.slice(directory.length);
-      filesByPath.set(file.path, {
-        ...file,
-        pathKey: hashText(relativePath),
-        format: getFormat(relativePath),
-      });
-    }
-    return files !== null;
+  function listFiles(path: string): FileInfo[] | null {
+    return host.listFiles(path, SUFFIXES);
   }
 
-  function removeFiles(path: string): void {
-    if (filesByPath.delete(path)) {
-      return;
-    }
+  /** Makes `files` the only entries at or below `path`. An entry that exists is updated in place. */
+  function replaceFiles(path: string, files: FileInfo[]): void {
+    const listedPaths = new Set(files.map(file => file.path));
     for (const filePath of filesByPath.keys()) {
-      if (isAtOrBelow(filePath, path)) {
+      if (isAtOrBelow(filePath, path) && !listedPaths.has(filePath)) {
         filesByPath.delete(filePath);
+      }
+    }
+    for (const file of files) {
+      const entry = filesByPath.get(file.path);
+      if (entry === undefined) {
+        filesByPath.set(file.path, createEntry(file, directory));
+      } else {
+        Object.assign(entry, file);
       }
     }
   }
@@ -82,28 +95,35 @@ export function createFileIndex(
     filesByPath,
 
     listAll() {
-      filesByPath.clear();
       // An assistant's directory also holds plugins and backups, which are not its transcripts.
-      standardRoots.forEach(addFiles);
-      if (filesByPath.size > 0) {
+      const standardFiles = standardRoots.flatMap(
+        root => listFiles(root) ?? [],
+      );
+      if (standardFiles.length > 0) {
         roots = [...standardRoots, statusLinePath];
-        addFiles(statusLinePath);
+        replaceFiles(
+          directory,
+          standardFiles.concat(listFiles(statusLinePath) ?? []),
+        );
         return true;
       }
-      const isReadable = addFiles(directory);
-      roots = isReadable ? [directory] : [];
-      return isReadable;
+      const files = listFiles(directory);
+      roots = files === null ? [] : [directory];
+      replaceFiles(directory, files ?? []);
+      return files !== null;
     },
 
     listChanged(changedPaths) {
       const paths = changedPaths.map(removeTrailingSlashes);
-      if (roots.length === 0 || paths.some(p => isAtOrBelow(directory, p))) {
+      if (
+        roots.length === 0 ||
+        paths.some(path => isAtOrBelow(directory, path))
+      ) {
         return false;
       }
       for (const path of new Set(paths)) {
         if (roots.some(root => isAtOrBelow(path, root))) {
-          removeFiles(path);
-          addFiles(path);
+          replaceFiles(path, listFiles(path) ?? []);
         }
       }
       return true;

@@ -11,6 +11,9 @@ import { createScanState, type ScanChanges, type ScanState } from './scanState';
 
 const MAX_JOURNAL_LENGTH = 1000;
 
+/** Checkpoints grow geometrically, so that a long scan writes only a few. */
+const CHECKPOINT_GROWTH_FACTOR = 3;
+
 /**
  * Stores a scan under two keys: a large snapshot that is seldom written, and a small
  * journal of the changes since. Each write holds offsets together with the rows
@@ -18,7 +21,7 @@ const MAX_JOURNAL_LENGTH = 1000;
  */
 export type ScanStorage = {
   state: ScanState;
-  /** Saves during a scan, each time the unsaved part has outgrown the saved one. */
+  /** Saves during a scan, each time the unsaved part has far outgrown the saved one. */
   saveCheckpoint(): Promise<void>;
   /** Saves everything. `beforeSnapshot` runs if the journal is full, and may change the history freely. */
   save(beforeSnapshot: () => void): Promise<void>;
@@ -27,7 +30,7 @@ export type ScanStorage = {
 function createChanges(record?: ScanRecord): ScanChanges {
   return {
     cursors: new Set(record?.cursors),
-    responses: record?.responses ?? [],
+    responses: new Set(record?.responses),
     readings: record?.readings ?? [],
   };
 }
@@ -68,7 +71,7 @@ export async function loadScanStorage(
   state.changes = changes;
 
   const getJournalLength = () =>
-    changes.cursors.size + changes.responses.length + changes.readings.length;
+    changes.cursors.size + changes.responses.size + changes.readings.length;
 
   async function saveSnapshot(): Promise<void> {
     const responses = state.history.ledger.getRows();
@@ -92,7 +95,8 @@ export async function loadScanStorage(
     state,
 
     async saveCheckpoint() {
-      if (getJournalLength() > Math.max(MAX_JOURNAL_LENGTH, snapshotLength)) {
+      const threshold = snapshotLength * CHECKPOINT_GROWTH_FACTOR;
+      if (getJournalLength() > Math.max(MAX_JOURNAL_LENGTH, threshold)) {
         await saveSnapshot();
       }
     },
@@ -104,9 +108,10 @@ export async function loadScanStorage(
         return;
       }
       const text = serializeScanRecord({
-        ...changes,
         generation,
         cursors: [...changes.cursors],
+        responses: [...changes.responses],
+        readings: changes.readings,
         archive: null,
       });
       await store.setItem(journalKey, text);

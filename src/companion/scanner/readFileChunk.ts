@@ -66,8 +66,9 @@ function recordContent(
   { history, changes }: ScanState,
   { response, readings }: RowContent,
 ): void {
-  if (response !== null && recordResponse(history, response)) {
-    changes?.responses.push(response);
+  const changedRow = response && recordResponse(history, response);
+  if (changedRow !== null) {
+    changes?.responses.add(changedRow);
   }
   for (const reading of readings) {
     if (recordReading(history.readings, reading)) {

@@ -6,6 +6,7 @@ import type {
   TranscriptReading,
 } from '../../domain/transcripts/transcriptTypes';
 import type { UsageArchive } from '../../domain/transcripts/usageHistory';
+import { packedResponsesSchema, packResponses } from './packedResponses';
 import type { FileCursor } from './scanState';
 
 const FORMAT_VERSION = 1;
@@ -47,53 +48,6 @@ const cursorSchema = z.object({
     .nullable(),
 });
 
-/** Responses are the bulk of a record, so they are stored without field names. */
-const packedResponseSchema = z.tuple([
-  numberSchema,
-  numberSchema,
-  z.boolean(),
-  numberSchema,
-  z.string(),
-  numberSchema,
-  numberSchema,
-  numberSchema,
-  numberSchema,
-  numberSchema,
-]);
-
-type PackedResponse = z.infer<typeof packedResponseSchema>;
-
-function packResponse(row: ResponseRow): PackedResponse {
-  return [
-    row.responseKey,
-    row.messageKey,
-    row.isSidechain,
-    row.time,
-    row.model,
-    row.tokens.input,
-    row.tokens.output,
-    row.tokens.cacheRead,
-    row.tokens.cacheWrite5m,
-    row.tokens.cacheWrite1h,
-  ];
-}
-
-function unpackResponse([
-  responseKey,
-  messageKey,
-  isSidechain,
-  time,
-  model,
-  input,
-  output,
-  cacheRead,
-  cacheWrite5m,
-  cacheWrite1h,
-]: PackedResponse): ResponseRow {
-  const tokens = { input, output, cacheRead, cacheWrite5m, cacheWrite1h };
-  return { responseKey, messageKey, isSidechain, time, model, tokens };
-}
-
 const readingSchema = z.object({
   kind: z.enum(['session', 'weekly']),
   source: z.enum(['statusLine', 'codex', 'limitRow']),
@@ -119,7 +73,7 @@ const recordSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   generation: numberSchema,
   cursors: z.array(cursorSchema),
-  responses: z.array(packedResponseSchema.transform(unpackResponse)),
+  responses: packedResponsesSchema,
   readings: z.array(readingSchema),
   archive: archiveSchema.nullable(),
 });
@@ -128,7 +82,7 @@ export function serializeScanRecord(record: ScanRecord): string {
   return JSON.stringify({
     version: FORMAT_VERSION,
     ...record,
-    responses: record.responses.map(packResponse),
+    responses: packResponses(record.responses),
   });
 }
 

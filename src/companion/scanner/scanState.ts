@@ -25,7 +25,7 @@ export type FileCursor = {
 /** What has changed since the last snapshot. Applying a change twice is harmless. */
 export type ScanChanges = {
   cursors: Set<FileCursor>;
-  responses: ResponseRow[];
+  responses: Set<ResponseRow>;
   readings: TranscriptReading[];
 };
 

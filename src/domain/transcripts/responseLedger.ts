@@ -5,8 +5,8 @@ import { createUsageTimeline, type UsageTimeline } from './usageTimeline';
 /** Counts each response once, whatever the order and the number of its rows. */
 export type ResponseLedger = {
   timeline: UsageTimeline;
-  /** Takes ownership of `row`. Returns false if it added nothing. */
-  addRow(row: ResponseRow): boolean;
+  /** Takes ownership of `row`. Returns the held row that has changed, or null if `row` added nothing. */
+  addRow(row: ResponseRow): ResponseRow | null;
   /** Returns rows from which `addRow` rebuilds this ledger. */
   getRows(): ResponseRow[];
   removeRowsBefore(time: number): void;
@@ -18,8 +18,18 @@ export function createResponseLedger(): ResponseLedger {
   const parentsByMessageKey = new Map<number, ResponseRow>();
   // Newest files are read first, so a replay can be seen before its parent.
   const sidechainsByMessageKey = new Map<number, ResponseRow[]>();
+  // Each parsed row has its own copy of the model's name. One is kept.
+  const modelNames = new Map<string, string>();
+
+  function internModelName(model: string): string {
+    if (!modelNames.has(model)) {
+      modelNames.set(model, model);
+    }
+    return modelNames.get(model) ?? model;
+  }
 
   function insertResponse(row: ResponseRow): void {
+    row.model = internModelName(row.model);
     responsesByKey.set(row.responseKey, row);
     timeline.add(row);
     if (row.isSidechain) {
@@ -43,7 +53,7 @@ export function createResponseLedger(): ResponseLedger {
     timeline.remove(response);
     response.time = Math.min(response.time, row.time);
     if (hasMoreTokens) {
-      response.model = row.model;
+      response.model = internModelName(row.model);
       response.tokens = row.tokens;
     }
     timeline.add(response);
@@ -71,22 +81,28 @@ export function createResponseLedger(): ResponseLedger {
       const isNewParent = !row.isSidechain && registerParent(row);
       const response = responsesByKey.get(row.responseKey);
       if (response !== undefined) {
-        return mergeIntoResponse(response, row) || isNewParent;
+        const isMerged = mergeIntoResponse(response, row);
+        if (isNewParent) {
+          return row;
+        }
+        return isMerged ? response : null;
       }
       if (row.isSidechain && parentsByMessageKey.has(row.messageKey)) {
-        return false;
+        return null;
       }
       insertResponse(row);
-      return true;
+      return row;
     },
 
     getRows() {
-      return [
-        ...new Set([
-          ...responsesByKey.values(),
-          ...parentsByMessageKey.values(),
-        ]),
-      ];
+      const rows = [...responsesByKey.values()];
+      // A copy in a resumed session is no response, but it is the parent of replays there.
+      parentsByMessageKey.forEach(parent => {
+        if (responsesByKey.get(parent.responseKey) !== parent) {
+          rows.push(parent);
+        }
+      });
+      return rows;
     },
 
     removeRowsBefore(time) {

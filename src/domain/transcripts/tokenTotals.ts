@@ -40,17 +40,10 @@ export function addToTotals(
   totals.tokens.cacheWrite1h += tokens.cacheWrite1h;
 }
 
-/** Returns one entry per week and model of `entries`, sorted by week and then by model. */
-export function mergeWeeklyTotals(
-  entries: WeeklyModelTotals[],
+/** Returns one entry per week and model, sorted by week and then by model. */
+export function listWeeklyTotals(
+  totalsByWeek: Map<string, TotalsByModel>,
 ): WeeklyModelTotals[] {
-  const totalsByWeek = new Map<string, TotalsByModel>();
-  for (const { weekStart, model, tokens, responseCount } of entries) {
-    const totalsByModel: TotalsByModel =
-      totalsByWeek.get(weekStart) ?? new Map();
-    totalsByWeek.set(weekStart, totalsByModel);
-    addToTotals(totalsByModel, model, tokens, responseCount);
-  }
   return sortEntries(totalsByWeek).flatMap(([weekStart, totalsByModel]) =>
     sortEntries(totalsByModel).map(([model, totals]) => ({
       weekStart,

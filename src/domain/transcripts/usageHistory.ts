@@ -1,7 +1,12 @@
 import { DAY_MS } from '../time/durations';
 import { recordReading, type ReadingsByPeriod } from './limitReadings';
 import { createResponseLedger, type ResponseLedger } from './responseLedger';
-import { mergeWeeklyTotals, type WeeklyModelTotals } from './tokenTotals';
+import {
+  addToTotals,
+  listWeeklyTotals,
+  type TotalsByModel,
+  type WeeklyModelTotals,
+} from './tokenTotals';
 import type { ResponseRow } from './transcriptTypes';
 import { getBucketStart, type BucketTotals } from './usageTimeline';
 
@@ -28,27 +33,35 @@ export function createUsageHistory(): UsageHistory {
   };
 }
 
-/** Returns true if `row` changed `history`. A row from the archived period was counted already. */
+/** Returns the held row that has changed, or null. A row from the archived period was counted already. */
 export function recordResponse(
   history: UsageHistory,
   row: ResponseRow,
-): boolean {
-  return row.time >= history.archive.end && history.ledger.addRow(row);
+): ResponseRow | null {
+  return row.time >= history.archive.end ? history.ledger.addRow(row) : null;
 }
 
 function addBuckets(
   weeklyTotals: WeeklyModelTotals[],
-  buckets: BucketTotals[],
+  buckets: readonly BucketTotals[],
   getWeekStart: GetWeekStart,
 ): WeeklyModelTotals[] {
-  const entries = [...weeklyTotals];
+  const totalsByWeek = new Map<string, TotalsByModel>();
+  function getWeekTotals(weekStart: string): TotalsByModel {
+    const weekTotals: TotalsByModel = totalsByWeek.get(weekStart) ?? new Map();
+    totalsByWeek.set(weekStart, weekTotals);
+    return weekTotals;
+  }
+  for (const { weekStart, model, tokens, responseCount } of weeklyTotals) {
+    addToTotals(getWeekTotals(weekStart), model, tokens, responseCount);
+  }
   for (const { start, totalsByModel } of buckets) {
-    const weekStart = getWeekStart(start);
-    totalsByModel.forEach(({ responseCount, tokens }, model) =>
-      entries.push({ weekStart, model, responseCount, tokens }),
+    const weekTotals = getWeekTotals(getWeekStart(start));
+    totalsByModel.forEach(({ tokens, responseCount }, model) =>
+      addToTotals(weekTotals, model, tokens, responseCount),
     );
   }
-  return mergeWeeklyTotals(entries);
+  return listWeeklyTotals(totalsByWeek);
 }
 
 export function getWeeklyTotals(

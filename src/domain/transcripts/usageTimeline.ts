@@ -3,15 +3,15 @@ import { addToTotals, type TotalsByModel } from './tokenTotals';
 import type { ResponseRow } from './transcriptTypes';
 
 /** Every time zone's midnight is a multiple of this, so no bucket spans two weeks. */
-export const BUCKET_DURATION_MS = 15 * MINUTE_MS;
-
-type Bucket = {
-  responses: Set<ResponseRow>;
-  /** Null after a change. */
-  cachedTotals: TotalsByModel | null;
-};
+const BUCKET_DURATION_MS = 15 * MINUTE_MS;
 
 export type BucketTotals = { start: number; totalsByModel: TotalsByModel };
+
+type Bucket = BucketTotals & {
+  responses: Set<ResponseRow>;
+  /** True if `responses` has changed since `totalsByModel` was computed. */
+  isStale: boolean;
+};
 
 /** The counted responses, indexed by time so that no query visits them all. */
 export type UsageTimeline = {
@@ -21,7 +21,8 @@ export type UsageTimeline = {
   getResponses(from: number, to: number): ResponseRow[];
   /** Returns the earliest response time at or after `from`, or null. */
   findFirstTime(from: number): number | null;
-  getBucketTotals(): BucketTotals[];
+  /** Returns the totals of each bucket, oldest first. They are valid until the next change. */
+  getBucketTotals(): readonly BucketTotals[];
 };
 
 export function getBucketStart(time: number): number {
@@ -38,20 +39,22 @@ function sumResponses(responses: Set<ResponseRow>): TotalsByModel {
 
 export function createUsageTimeline(): UsageTimeline {
   const bucketsByStart = new Map<number, Bucket>();
-  let cachedEntries: [number, Bucket][] | null = null;
+  let sortedBuckets: Bucket[] | null = null;
 
-  function getSortedEntries(): [number, Bucket][] {
-    cachedEntries ??= [...bucketsByStart].sort(([a], [b]) => a - b);
-    return cachedEntries;
+  function getSortedBuckets(): Bucket[] {
+    sortedBuckets ??= [...bucketsByStart.values()].sort(
+      (a, b) => a.start - b.start,
+    );
+    return sortedBuckets;
   }
 
   /** Returns the buckets that can hold a time at or after `from`, oldest first. */
-  function getEntriesFrom(from: number): [number, Bucket][] {
-    const entries = getSortedEntries();
-    const index = entries.findIndex(
-      entry => entry[0] + BUCKET_DURATION_MS > from,
+  function getBucketsFrom(from: number): Bucket[] {
+    const buckets = getSortedBuckets();
+    const index = buckets.findIndex(
+      ({ start }) => start + BUCKET_DURATION_MS > from,
     );
-    return index === -1 ? [] : entries.slice(index);
+    return index === -1 ? [] : buckets.slice(index);
   }
 
   return {
@@ -59,12 +62,17 @@ export function createUsageTimeline(): UsageTimeline {
       const start = getBucketStart(response.time);
       let bucket = bucketsByStart.get(start);
       if (bucket === undefined) {
-        bucket = { responses: new Set(), cachedTotals: null };
+        bucket = {
+          start,
+          responses: new Set(),
+          totalsByModel: new Map(),
+          isStale: true,
+        };
         bucketsByStart.set(start, bucket);
-        cachedEntries = null;
+        sortedBuckets = null;
       }
       bucket.responses.add(response);
-      bucket.cachedTotals = null;
+      bucket.isStale = true;
     },
 
     remove(response) {
@@ -73,22 +81,22 @@ export function createUsageTimeline(): UsageTimeline {
       if (!bucket?.responses.delete(response)) {
         return;
       }
-      bucket.cachedTotals = null;
+      bucket.isStale = true;
       if (bucket.responses.size === 0) {
         bucketsByStart.delete(start);
-        cachedEntries = null;
+        sortedBuckets = null;
       }
     },
 
     getResponses(from, to) {
-      return getEntriesFrom(from)
-        .filter(([start]) => start <= to)
-        .flatMap(([, bucket]) => [...bucket.responses])
+      return getBucketsFrom(from)
+        .filter(({ start }) => start <= to)
+        .flatMap(bucket => [...bucket.responses])
         .filter(({ time }) => time >= from && time <= to);
     },
 
     findFirstTime(from) {
-      for (const [, bucket] of getEntriesFrom(from)) {
+      for (const bucket of getBucketsFrom(from)) {
         let firstTime = Infinity;
         for (const { time } of bucket.responses) {
           if (time >= from && time < firstTime) {
@@ -103,10 +111,12 @@ export function createUsageTimeline(): UsageTimeline {
     },
 
     getBucketTotals() {
-      return getSortedEntries().map(([start, bucket]) => {
-        bucket.cachedTotals ??= sumResponses(bucket.responses);
-        return { start, totalsByModel: bucket.cachedTotals };
-      });
+      const buckets = getSortedBuckets();
+      for (const bucket of buckets.filter(({ isStale }) => isStale)) {
+        bucket.totalsByModel = sumResponses(bucket.responses);
+        bucket.isStale = false;
+      }
+      return buckets;
     },
   };
 }
