@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Logger } from '../services/Logger';
 import type { Services } from '../services/Services';
 import { createRepo } from '../storage/createRepo';
+import { createSystemNoisePlayer } from './createSystemNoisePlayer';
 import { createSystemTiltSensor } from './createSystemTiltSensor';
 import NativeDeviceSettings from './specs/NativeDeviceSettings';
 import { systemAlarmScheduler } from './systemAlarmScheduler';
@@ -16,7 +17,6 @@ import { systemHaptics } from './systemHaptics';
 import { systemKeychain } from './systemKeychain';
 import { systemLinkSource } from './systemLinkSource';
 import { systemLiveActivities } from './systemLiveActivities';
-import { systemNoisePlayer } from './systemNoisePlayer';
 import { systemNotifier } from './systemNotifier';
 import { systemSyncStore } from './systemSyncStore';
 import { systemWidgetPublisher } from './systemWidgetPublisher';
@@ -40,7 +40,11 @@ export function createPlatformServices(): Services {
     shareText: async message => {
       await Share.share({ message });
     },
-    tiltSensor: createSystemTiltSensor(logger),
+    // The library throws on import if its native side is absent.
+    tiltSensor: createSystemTiltSensor(
+      () => import('react-native-sensors'),
+      logger,
+    ),
     alarmScheduler: systemAlarmScheduler,
     billing: systemBilling,
     calendar: systemCalendar,
@@ -48,7 +52,7 @@ export function createPlatformServices(): Services {
     keychain: systemKeychain,
     linkSource: systemLinkSource,
     liveActivities: systemLiveActivities,
-    noisePlayer: systemNoisePlayer,
+    noisePlayer: createSystemNoisePlayer(),
     syncStore: systemSyncStore,
     widgetPublisher: systemWidgetPublisher,
   };

@@ -14,14 +14,15 @@ function getRoll({ x, y }: Gravity): number {
 }
 
 /** Returns a sensor whose subscribers share one stream of gravity readings. */
-export function createSystemTiltSensor(logger: Logger): TiltSensor {
+export function createSystemTiltSensor(
+  loadSensors: () => Promise<typeof import('react-native-sensors')>,
+  logger: Logger,
+): TiltSensor {
   const listeners = new Set<(rollRadians: number) => void>();
   let subscription: { unsubscribe(): void } | null = null;
 
   async function startSensor(): Promise<void> {
-    // The module throws on import if its native side is absent.
-    const { gravity, setUpdateIntervalForType } =
-      await import('react-native-sensors');
+    const { gravity, setUpdateIntervalForType } = await loadSensors();
     if (listeners.size === 0 || subscription !== null) {
       return;
     }

@@ -1,5 +1,6 @@
 import Sound from 'react-native-sound';
-import { systemNoisePlayer } from '../../src/platform/systemNoisePlayer';
+import { createSystemNoisePlayer } from '../../src/platform/createSystemNoisePlayer';
+import NativeAudioRoute from '../../src/platform/specs/NativeAudioRoute';
 
 jest.mock('react-native-sound', () =>
   Object.assign(
@@ -13,8 +14,19 @@ jest.mock('react-native-sound', () =>
   ),
 );
 
+jest.mock('../../src/platform/specs/NativeAudioRoute', () => ({
+  onOutputDisconnect: jest.fn(),
+  startObserving: jest.fn(),
+}));
+
+let noisePlayer;
+
+beforeEach(() => {
+  noisePlayer = createSystemNoisePlayer();
+});
+
 function startLoading(loop) {
-  const result = systemNoisePlayer.play(loop);
+  const result = noisePlayer.play(loop);
   return { result, sound: Sound.mock.instances.at(-1) };
 }
 
@@ -32,7 +44,17 @@ test('stop releases the player', () => {
   const { sound } = startLoading('rain');
   sound.finishLoading(null);
 
-  systemNoisePlayer.stop();
+  noisePlayer.stop();
+
+  expect(sound.release).toHaveBeenCalled();
+});
+
+test('releases the player when headphones disconnect', () => {
+  const { sound } = startLoading('rain');
+  sound.finishLoading(null);
+  const [emitDisconnect] = NativeAudioRoute.onOutputDisconnect.mock.lastCall;
+
+  emitDisconnect();
 
   expect(sound.release).toHaveBeenCalled();
 });
@@ -40,7 +62,7 @@ test('stop releases the player', () => {
 test('a loop that is stopped while it loads never plays', () => {
   const { sound } = startLoading('rain');
 
-  systemNoisePlayer.stop();
+  noisePlayer.stop();
   sound.finishLoading(null);
 
   expect(sound.play).not.toHaveBeenCalled();
