@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { analytics } from './analytics';
 import { common } from './common';
+import { companion } from './companion';
 import { faces } from './faces';
 import { focus } from './focus';
 import { glance } from './glance';
@@ -20,6 +21,7 @@ export const en = {
   alerts,
   analytics,
   common,
+  companion,
   faces,
   focus,
   glance,
