@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import { installLayoutMeasurement } from './installLayoutMeasurement';
 
 export function applyBrowserWorkarounds(): void {
@@ -6,6 +6,13 @@ export function applyBrowserWorkarounds(): void {
   // react-native-web lacks this method, and the sheet's text input calls it on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+
+  // react-native-web always reports a screen reader, and lacks queued announcements.
+  Object.assign(AccessibilityInfo, {
+    isScreenReaderEnabled: async () => false,
+    announceForAccessibilityWithOptions:
+      AccessibilityInfo.announceForAccessibility,
   });
 
   // Focusing an input of a sheet that is still sliding in would scroll the sheet's container.
