@@ -214,6 +214,17 @@ describe('stored state', () => {
     expect(readSpy).not.toHaveBeenCalled();
   });
 
+  test("remembers a parent, so that a later sidechain's replay is dropped", async () => {
+    const resumedRow = { ...ROW_A, sessionId: 'session-2' };
+    const fixture = await createScannedFixture([ROW_A, resumedRow]);
+    fixture.restart();
+    fixture.write(OTHER_FILE, [
+      { ...resumedRow, isSidechain: true, requestId: 'req_replay' },
+    ]);
+
+    expect(sumOutputTokens(await fixture.scan())).toBe(100);
+  });
+
   test('resumes a scan that was interrupted', async () => {
     const fixture = createScannerFixture();
     const rows = [...buildRows(1500, '10:07'), ...PADDING_ROWS, ROW_A];
@@ -279,6 +290,20 @@ describe('stored state', () => {
     fixture.write(OTHER_FILE, oldRows);
 
     expect(sumOutputTokens(await fixture.scan())).toBe(105);
+  });
+
+  test('counts the old responses of a file that was unreadable at first', async () => {
+    const fixture = createScannerFixture();
+    fixture.write(
+      CLAUDE_FILE,
+      [...buildRows(5, '2026-11-04 10:00'), ROW_A],
+      '11:00',
+    );
+    fixture.write(OTHER_FILE, buildRows(2, '2026-11-05 10:00'));
+    jest.spyOn(fixture.host, 'readMarkedLines').mockReturnValueOnce(null);
+    await fixture.scan();
+
+    expect(sumOutputTokens(await fixture.scan())).toBe(107);
   });
 
   test('still counts new responses after the clock was a year ahead', async () => {

@@ -107,6 +107,14 @@ describe('Codex limits', () => {
     });
   });
 
+  test('can give their reset in milliseconds', async () => {
+    const report = await scanLimits({
+      primary: { window_minutes: 300, resets_at: parseTime('14:23') },
+    });
+
+    expect(report.usageWindow.end).toBe(parseTime('14:23'));
+  });
+
   test('are capped at 100%', async () => {
     const report = await scanLimits({
       primary: buildCodexLimit(300, 104, '14:23'),

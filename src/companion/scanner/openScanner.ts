@@ -103,6 +103,16 @@ export async function openScanner({
     return lookup;
   }
 
+  function archiveIfAllRead(): void {
+    // An unreadable file can hold old rows, which would not count once their period is archived.
+    if (
+      reader.getProgress().isDirectoryReadable &&
+      reader.getSkipCounts().unreadableFileCount === 0
+    ) {
+      archiveOldUsage(history, clock.getNow(), getWeekLookup());
+    }
+  }
+
   return {
     refresh: reader.refresh,
     isComplete: reader.isComplete,
@@ -113,9 +123,7 @@ export async function openScanner({
         await storage.saveCheckpoint();
         return;
       }
-      await storage.save(() =>
-        archiveOldUsage(history, clock.getNow(), getWeekLookup()),
-      );
+      await storage.save(archiveIfAllRead);
     },
 
     getReport(userPrices) {

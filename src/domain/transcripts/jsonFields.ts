@@ -6,6 +6,9 @@ export type JsonObject = { readonly [key: string]: unknown };
 
 const MODEL_ID_PATTERN = /^\w[\w.:@/[\]-]{0,199}$/;
 
+/** As seconds this is the year 5138, and as milliseconds 1973. */
+const MAX_UNIX_SECONDS = 1e11;
+
 export function readObject(value: unknown): JsonObject | null {
   return typeof value === 'object' && value !== null && !Array.isArray(value)
     ? (value as JsonObject)
@@ -51,7 +54,8 @@ export function readIsoTime(value: unknown): number | null {
     : null;
 }
 
+/** Reads Unix seconds or milliseconds as epoch milliseconds. */
 export function readUnixTime(value: unknown): number | null {
-  const seconds = readNonNegativeNumber(value);
-  return seconds === null ? null : Math.round(seconds * SECOND_MS);
+  const time = readNonNegativeNumber(value);
+  return time && Math.round(time > MAX_UNIX_SECONDS ? time : time * SECOND_MS);
 }

@@ -1,4 +1,9 @@
-import { readObject, readUnixTime, type JsonObject } from './jsonFields';
+import {
+  readId,
+  readObject,
+  readUnixTime,
+  type JsonObject,
+} from './jsonFields';
 import { parseLimitMessage } from './limitMessages';
 import { CLAUDE_LIMIT_KINDS, createReadings } from './limitReadings';
 import type { StatedLimit, TranscriptReading } from './transcriptTypes';
@@ -18,7 +23,7 @@ export function readLimitRow(
 }
 
 function readRejectedLimit(quotaLimits: JsonObject): StatedLimit[] {
-  const kind = CLAUDE_LIMIT_KINDS.get(String(quotaLimits.rateLimitType));
+  const kind = CLAUDE_LIMIT_KINDS.get(readId(quotaLimits.rateLimitType) ?? '');
   return kind === undefined
     ? []
     : [{ kind, pct: 100, resetsAt: readUnixTime(quotaLimits.resetsAt) }];

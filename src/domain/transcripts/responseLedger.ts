@@ -33,8 +33,12 @@ export function createResponseLedger(): ResponseLedger {
     responsesByKey.set(row.responseKey, row);
     timeline.add(row);
     if (row.isSidechain) {
-      const sidechains = sidechainsByMessageKey.get(row.messageKey) ?? [];
-      sidechainsByMessageKey.set(row.messageKey, [...sidechains, row]);
+      const sidechains = sidechainsByMessageKey.get(row.messageKey);
+      if (sidechains === undefined) {
+        sidechainsByMessageKey.set(row.messageKey, [row]);
+      } else {
+        sidechains.push(row);
+      }
     }
   }
 
