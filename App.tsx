@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -35,13 +34,11 @@ export function App({ store, services, TimePicker }: AppProps) {
           <TimePickerContext value={TimePicker}>
             <I18nextProvider i18n={i18n}>
               <GestureHandlerRootView>
-                <KeyboardProvider>
-                  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                    <ThemeProvider>
-                      <RootView />
-                    </ThemeProvider>
-                  </SafeAreaProvider>
-                </KeyboardProvider>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <ThemeProvider>
+                    <RootView />
+                  </ThemeProvider>
+                </SafeAreaProvider>
               </GestureHandlerRootView>
             </I18nextProvider>
           </TimePickerContext>

@@ -1,104 +1,118 @@
-// Usage: npm run screenshots -- [--filter REGEXP] [--device NAME]... [--theme light|dark]...
-import { chromium, type Browser } from '@playwright/test';
-import { readdirSync } from 'node:fs';
+// Usage: npm run screenshots -- [--filter REGEXP] [--device NAME|all]... [--theme light|dark]...
+import { chromium, type BrowserContext } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import { SCENARIOS } from '../../dev/scenarios/scenarios';
 import { getLaunchOptions } from '../browser/chromium';
-import { openScenario, PHONE_CONTEXT } from '../browser/previewPage';
+import { DEVICES } from '../browser/devices';
+import { PHONE_CONTEXT } from '../browser/previewPage';
 import { startPreviewServer } from '../browser/startPreviewServer';
+import { loadShots } from './loadShots';
+import { openShot } from './openShot';
 import type { Shot, Shots } from './Shot';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const SETTLE_DELAY_MS = 500;
+const THEME_DELAY_MS = 200;
+const DEVICE_NAMES = Object.keys(DEVICES);
 
-type Device = {
-  width: number;
-  height: number;
-  top: number;
-  bottom: number;
-  fontScale?: string;
+const optionsSchema = z.object({
+  filter: z.string().default(''),
+  device: z.array(z.enum([...DEVICE_NAMES, 'all'])).default(['phone']),
+  theme: z.array(z.enum(['light', 'dark'])).default(['light', 'dark']),
+});
+
+type Options = z.infer<typeof optionsSchema>;
+
+type Job = {
+  name: string;
+  shot: Shot;
+  deviceName: string;
+  themes: Options['theme'];
 };
 
-const DEVICES: Record<string, Device> = {
-  phone: { width: 393, height: 852, top: 59, bottom: 34 },
-  small: { width: 375, height: 667, top: 20, bottom: 0 },
-  'large-text': { width: 375, height: 667, top: 20, bottom: 0, fontScale: '2' },
-  'ipad-portrait': { width: 820, height: 1180, top: 24, bottom: 20 },
-  'ipad-landscape': { width: 1180, height: 820, top: 24, bottom: 20 },
-};
-
-type Variant = { device: string; theme: string };
-
-async function loadShots(): Promise<Shots> {
-  const directory = path.join(__dirname, 'shots');
-  const modules = await Promise.all(
-    readdirSync(directory).map(name => import(path.join(directory, name))),
-  );
-  const scenarioShots = Object.fromEntries(
-    Object.keys(SCENARIOS).map(scenario => [`home-${scenario}`, { scenario }]),
-  );
-  return Object.assign(scenarioShots, ...modules.map(module => module.SHOTS));
+function parseOptions(): Options {
+  const { values } = parseArgs({
+    options: {
+      filter: { type: 'string' },
+      device: { type: 'string', multiple: true },
+      theme: { type: 'string', multiple: true },
+    },
+  });
+  return optionsSchema.parse(values);
 }
 
-async function captureShot(
-  browser: Browser,
-  baseURL: string,
-  name: string,
-  shot: Shot,
-  { device, theme }: Variant,
-): Promise<void> {
-  const { width, height, top, bottom, fontScale } = DEVICES[device];
-  const context = await browser.newContext({
-    ...PHONE_CONTEXT,
-    baseURL,
-    viewport: { width, height },
-    deviceScaleFactor: 2,
-    colorScheme: theme === 'dark' ? 'dark' : 'light',
-  });
-  const page = await context.newPage();
-  page.on('pageerror', error => console.error(`${name}: ${error.stack}`));
-  const session = await context.newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: { top, bottom },
-  });
-  await openScenario(page, shot.scenario, { fontScale });
-  await shot.prepare?.(page);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  const outputPath = path.join(
-    OUTPUT_DIRECTORY,
-    `${device}-${theme}`,
-    `${name}.png`,
+/** Returns a shot of Home for each scenario. */
+function createScenarioShots(): Shots {
+  return Object.fromEntries(
+    Object.keys(SCENARIOS).map(scenario => [`home-${scenario}`, { scenario }]),
   );
-  await page.screenshot({ path: outputPath });
-  await context.close();
-  console.log(outputPath);
+}
+
+function createJobs({ filter, device, theme }: Options): Job[] {
+  const deviceNames = device.includes('all') ? DEVICE_NAMES : device;
+  const shots = Object.entries({
+    ...createScenarioShots(),
+    ...loadShots(),
+  }).filter(([name]) => new RegExp(filter).test(name));
+  return deviceNames.flatMap(deviceName =>
+    shots.map(([name, shot]) => ({ name, shot, deviceName, themes: theme })),
+  );
+}
+
+/** Prepares the state once and captures it in each theme. A failure sets the exit code and stops no other job. */
+async function runJob(
+  context: BrowserContext,
+  { name, shot, deviceName, themes }: Job,
+): Promise<void> {
+  function reportFailure(error: unknown): void {
+    console.error(`${name} failed on ${deviceName}:`, error);
+    process.exitCode = 1;
+  }
+
+  const page = await context.newPage();
+  page.on('pageerror', reportFailure);
+  try {
+    await openShot(page, shot, DEVICES[deviceName]);
+    for (const theme of themes) {
+      const outputPath = path.join(
+        OUTPUT_DIRECTORY,
+        `${deviceName}-${theme}`,
+        `${name}.png`,
+      );
+      await page.emulateMedia({ colorScheme: theme });
+      await page.waitForTimeout(THEME_DELAY_MS);
+      await page.screenshot({ path: outputPath });
+      console.log(outputPath);
+    }
+  } catch (error) {
+    reportFailure(error);
+  }
+  await page.close();
 }
 
 async function captureScreenshots(): Promise<void> {
-  const { values } = parseArgs({
-    options: {
-      filter: { type: 'string', default: '' },
-      device: { type: 'string', multiple: true, default: ['phone'] },
-      theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
-    },
-  });
-  const variants = values.device.flatMap(device =>
-    values.theme.map(theme => ({ device, theme })),
-  );
-  const shots = Object.entries(await loadShots()).filter(([name]) =>
-    new RegExp(values.filter).test(name),
-  );
+  const pendingJobs = createJobs(parseOptions()).values();
   const server = await startPreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
-  try {
-    for (const [name, shot] of shots) {
-      await Promise.all(
-        variants.map(variant =>
-          captureShot(browser, server.url, name, shot, variant),
-        ),
-      );
+
+  // The workers share one iterator. Each has its own context, and so its own storage.
+  async function runWorker(): Promise<void> {
+    const context = await browser.newContext({
+      ...PHONE_CONTEXT,
+      baseURL: server.url,
+      deviceScaleFactor: 2,
+    });
+    for (const job of pendingJobs) {
+      await runJob(context, job);
     }
+  }
+
+  try {
+    await Promise.all(
+      Array.from({ length: availableParallelism() }, runWorker),
+    );
   } finally {
     await browser.close();
     await server.close();

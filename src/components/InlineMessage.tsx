@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ColorName } from '../theme/colors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -26,12 +26,7 @@ export function InlineMessage({
 }) {
   const { icon, color } = TONE_APPEARANCE[tone];
   const isError = tone === 'error';
-
-  useEffect(() => {
-    if (isError) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [isError, message]);
+  useAnnouncement(isError ? message : null);
 
   return (
     <View

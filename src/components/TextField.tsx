@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ComponentProps } from 'react';
+import { useContext, useRef, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Colors } from '../theme/colors';
 import { BUTTON_HEIGHT, CARD_RADIUS, GUTTER } from '../theme/layout';
@@ -7,8 +7,12 @@ import { useColors, useStyles } from '../theme/ThemeContext';
 import { TYPOGRAPHY } from '../theme/typography';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { InlineMessage } from './InlineMessage';
+import { FocusedFieldContext } from './sheet/SheetScrollView';
 
-type TextFieldProps = ComponentProps<typeof BottomSheetTextInput> & {
+type TextFieldProps = Omit<
+  ComponentProps<typeof BottomSheetTextInput>,
+  'onFocus' | 'onBlur'
+> & {
   label: string;
   isLabelHidden?: boolean;
   /** Shown at the end of the label's line, such as a character count. */
@@ -27,8 +31,10 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles(createStyles);
   const colors = useColors();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <View style={styles.labels}>
           <AppText variant="section" color="textSecondary" aria-hidden>
@@ -47,6 +53,8 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         {...inputProps}
+        onFocus={() => setFocusedField(fieldRef)}
+        onBlur={() => setFocusedField(null)}
         style={[styles.input, Boolean(error) && styles.invalid, style]}
       />
       {error ? <InlineMessage tone="error" message={error} /> : null}

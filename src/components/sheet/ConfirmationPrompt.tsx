@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ButtonPair } from '../ButtonPair';
 
 type ConfirmationPromptProps = {
   title: string;
-  description: string;
+  description?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -18,33 +21,47 @@ export function ConfirmationPrompt({
   title,
   description,
   confirmLabel,
+  cancelLabel,
   isBusy,
   onConfirm,
   onCancel,
 }: ConfirmationPromptProps) {
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <View style={styles.prompt}>
       <View accessible role="alert" style={styles.text}>
         <AppText variant="body" isBold>
           {title}
         </AppText>
-        <AppText variant="note" color="textMuted">
-          {description}
-        </AppText>
+        {description !== undefined && (
+          <AppText variant="note" color="textMuted">
+            {description}
+          </AppText>
+        )}
       </View>
-      <Button
-        label={confirmLabel}
-        variant="destructive"
-        isBusy={isBusy}
-        onPress={onConfirm}
+      <ButtonPair
+        secondary={
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={onCancel}
+          />
+        }
+        primary={
+          <Button
+            label={confirmLabel}
+            variant="destructive"
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+        }
       />
-      <Button label={t('common.cancel')} variant="plain" onPress={onCancel} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: 4, padding: GUTTER, paddingBottom: 4 },
-  text: { gap: 4, paddingBottom: 10 },
+  prompt: { gap: 14, padding: GUTTER },
+  text: { gap: 4 },
 });

@@ -1,20 +1,29 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
-import { useAppDispatch } from '../../hooks/useStore';
-import { sheetClosed } from '../../store/ui/uiSlice';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  discardCancelled,
+  discardRequested,
+  sheetClosed,
+  sheetCloseRequested,
+  unsavedChangesReported,
+} from '../../store/ui/uiSlice';
 import type { Colors } from '../../theme/colors';
-import { GUTTER, MIN_TOUCH_SIZE } from '../../theme/layout';
+import { GUTTER } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { SpringPressable } from '../SpringPressable';
+import { Card } from '../Card';
+import { ConfirmationPrompt } from './ConfirmationPrompt';
+import { SHEET_HEADER_HEIGHT, SheetHeader } from './SheetHeader';
 import { SheetPresentationContext } from './SheetPresentationContext';
-
-const HEADER_HEIGHT = MIN_TOUCH_SIZE + 4;
+import { SheetScrollView } from './SheetScrollView';
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -22,6 +31,10 @@ type SheetProps = PropsWithChildren<{
   headerAccessory?: ReactNode;
   /** Stays in view above the keyboard. It holds the primary button. */
   footer?: ReactNode;
+  /** While true, Close, Back and a tap outside ask first, and a drag does not close the sheet. */
+  hasUnsavedChanges?: boolean;
+  /** Shows a back button, for a second step inside the same sheet. */
+  onBack?: () => void;
 }>;
 
 /** A sheet with a title, scrolling content and a pinned footer, as tall as its content. */
@@ -29,6 +42,8 @@ export function Sheet({
   title,
   headerAccessory,
   footer,
+  hasUnsavedChanges = false,
+  onBack,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -39,58 +54,69 @@ export function Sheet({
     'SheetPresentationContext',
   );
   const { bottomInset } = useResponsiveLayout();
+  const pendingExit = useAppSelector(state => state.ui.pendingExit);
   const [footerHeight, setFooterHeight] = useState(0);
-  const closeSheet = () => dispatch(sheetClosed());
-  // The sheet takes its height from the scroll view's content, so the header
-  // and the footer lie over that content, and spacers make room for them.
-  const content = (
-    <>
-      <View style={styles.headerSpacer} />
-      <View style={isList ? styles.sheet : styles.content}>{children}</View>
-      <View style={{ height: footerHeight }} />
-    </>
-  );
+  const requestClose = () => dispatch(sheetCloseRequested());
+  const requestBack = hasUnsavedChanges
+    ? () => dispatch(discardRequested('back'))
+    : onBack;
 
+  useEffect(() => {
+    if (isOpen && hasUnsavedChanges) {
+      dispatch(unsavedChangesReported(true));
+      return () => {
+        dispatch(unsavedChangesReported(false));
+      };
+    }
+  }, [dispatch, hasUnsavedChanges, isOpen]);
+
+  // The sheet takes its height from the scroll view's content, so the header
+  // and the footer lie over that content, and its padding makes room for them.
   return (
     <View
       role="dialog"
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
-      onAccessibilityEscape={closeSheet}
+      onAccessibilityEscape={requestClose}
       style={[styles.sheet, !isOpen && styles.inert]}
     >
       <View style={[styles.bar, styles.header]}>
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        {headerAccessory}
-        <SpringPressable
-          aria-label={t('common.close')}
-          onPress={closeSheet}
-          style={styles.closeButton}
-        >
-          <Icon name="close" size={22} color="textMuted" />
-        </SpringPressable>
+        <SheetHeader
+          title={title}
+          accessory={headerAccessory}
+          onBack={onBack && requestBack}
+          onClose={requestClose}
+        />
       </View>
       {isList ? (
-        content
+        <View style={[styles.list, { paddingBottom: footerHeight }]}>
+          {children}
+        </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {content}
-        </BottomSheetScrollView>
+        <SheetScrollView footerHeight={footerHeight}>
+          {children}
+        </SheetScrollView>
       )}
       <View
         style={[styles.bar, styles.footer, { paddingBottom: bottomInset }]}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {footer}
+        {pendingExit === null ? (
+          footer
+        ) : (
+          <Card>
+            <ConfirmationPrompt
+              title={t('common.discard.title')}
+              confirmLabel={t('common.discard.confirm')}
+              cancelLabel={t('common.discard.cancel')}
+              onConfirm={() =>
+                pendingExit === 'back' ? onBack?.() : dispatch(sheetClosed())
+              }
+              onCancel={() => dispatch(discardCancelled())}
+            />
+          </Card>
+        )}
       </View>
     </View>
   );
@@ -100,6 +126,7 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     sheet: { flex: 1 },
     inert: { pointerEvents: 'none' },
+    list: { flex: 1, paddingTop: SHEET_HEADER_HEIGHT },
     bar: {
       position: 'absolute',
       left: 0,
@@ -107,25 +134,7 @@ function createStyles(colors: Colors) {
       zIndex: 1,
       backgroundColor: colors.background,
     },
-    header: {
-      top: 0,
-      height: HEADER_HEIGHT,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 4,
-      paddingLeft: GUTTER + 4,
-      paddingRight: 8,
-      paddingBottom: 4,
-    },
-    title: { flexGrow: 1 },
-    closeButton: {
-      width: MIN_TOUCH_SIZE,
-      height: MIN_TOUCH_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    headerSpacer: { height: HEADER_HEIGHT },
-    content: { gap: 12, paddingHorizontal: GUTTER, paddingVertical: 4 },
+    header: { top: 0 },
     footer: { bottom: 0, gap: 8, paddingHorizontal: GUTTER, paddingTop: 12 },
   });
 }

@@ -5,8 +5,16 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { sheetCloseRequested } from '../../store/ui/uiSlice';
 import type { Colors } from '../../theme/colors';
 import { SHEET_RADIUS } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
@@ -20,7 +28,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 type SheetModalProps = PropsWithChildren<
   SheetPresentation & {
-    /** Called once the sheet has left the screen, also after a drag or a tap on the backdrop. */
+    /** Called once the sheet has left the screen, also after a drag. */
     onDismissed: () => void;
   }
 >;
@@ -38,6 +46,10 @@ export function SheetModal({
   const styles = useStyles(createStyles);
   const { topInset } = useResponsiveLayout();
   const { width } = useWindowDimensions();
+  const hasUnsavedChanges = useAppSelector(state => state.ui.hasUnsavedChanges);
+  const isAskingToDiscard = useAppSelector(
+    state => state.ui.pendingExit !== null,
+  );
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -48,6 +60,12 @@ export function SheetModal({
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
+
+  useEffect(() => {
+    if (isAskingToDiscard) {
+      Keyboard.dismiss();
+    }
+  }, [isAskingToDiscard]);
 
   return (
     <BottomSheetModal
@@ -61,6 +79,8 @@ export function SheetModal({
       snapPoints={isList ? FULL_HEIGHT_SNAP_POINTS : undefined}
       // Only the handle drags, so picker wheels and text areas keep their own gestures.
       enableContentPanningGesture={false}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       topInset={topInset + 8}
       backdropComponent={SheetBackdrop}
@@ -83,6 +103,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const dispatch = useAppDispatch();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -92,7 +113,16 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.45}
-    />
+      pressBehavior="none"
+    >
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => dispatch(sheetCloseRequested())}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

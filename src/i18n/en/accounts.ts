@@ -5,7 +5,6 @@ export const accounts = {
   default: 'Default',
   add: 'Add account',
   edit: 'Edit account',
-  back: 'Back',
   name: 'Name',
   namePlaceholder: 'Work',
   nameHint: 'Only a label. Batnap never signs in to your assistant.',

@@ -1,12 +1,18 @@
 export const common = {
   appName: 'Batnap',
   defaultAccountName: 'Personal',
+  back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  discard: {
+    title: 'Discard your changes?',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: {
     Home: 'Home',
     Queue: 'Queue',

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -77,9 +76,8 @@ export function AccountsSheet() {
   return (
     <Sheet
       title={t(editedAccount ? 'accounts.edit' : 'accounts.add')}
-      headerAccessory={
-        <Chip label={t('accounts.back')} onPress={() => setDraft(null)} />
-      }
+      hasUnsavedChanges={draft.name !== (editedAccount?.name ?? '')}
+      onBack={() => setDraft(null)}
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
       <TextField

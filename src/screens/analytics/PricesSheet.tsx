@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
 import { parseNewPriceId, parsePriceTexts } from '../../domain/cost/priceForm';
@@ -9,7 +8,11 @@ import { selectModelPrices } from '../../store/analytics/analyticsSelectors';
 import { deleteUserPrice, savePrices } from '../../store/analytics/priceThunks';
 import { DeletePricesCard } from './DeletePricesCard';
 import { formatPriceName } from './formatPriceName';
-import { createPriceDraft, type PriceDraft } from './priceDraft';
+import {
+  createPriceDraft,
+  isDraftChanged,
+  type PriceDraft,
+} from './priceDraft';
 import { PriceFields } from './PriceFields';
 import { PriceList } from './PriceList';
 
@@ -62,21 +65,9 @@ export function PricesSheet() {
       title={
         entry ? formatPriceName(entry.priceId, t) : t('analytics.prices.add')
       }
-      footer={
-        <View style={styles.buttons}>
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={() => setDraft(null)}
-            style={styles.button}
-          />
-          <Button
-            label={t('common.save')}
-            onPress={handleSave}
-            style={styles.button}
-          />
-        </View>
-      }
+      hasUnsavedChanges={isDraftChanged(draft)}
+      onBack={() => setDraft(null)}
+      footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
       <PriceFields
         draft={draft}
@@ -93,8 +84,3 @@ export function PricesSheet() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
-});

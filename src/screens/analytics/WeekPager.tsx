@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { SpringPressable } from '../../components/SpringPressable';
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { IconButton } from '../../components/IconButton';
 
 type WeekPagerProps = {
   label: string;
@@ -27,22 +25,20 @@ export function WeekPager({
       <AppText variant="section" color="textMuted" isTabular>
         {label}
       </AppText>
-      <SpringPressable
-        aria-label={t('analytics.cost.previousWeek')}
-        disabled={!hasPrevious}
+      <IconButton
+        icon="chevron-back"
+        iconSize={18}
+        label={t('analytics.cost.previousWeek')}
+        isDisabled={!hasPrevious}
         onPress={onPrevious}
-        style={styles.button}
-      >
-        <Icon name="chevron-back" size={16} />
-      </SpringPressable>
-      <SpringPressable
-        aria-label={t('analytics.cost.nextWeek')}
-        disabled={!hasNext}
+      />
+      <IconButton
+        icon="chevron-forward"
+        iconSize={18}
+        label={t('analytics.cost.nextWeek')}
+        isDisabled={!hasNext}
         onPress={onNext}
-        style={styles.button}
-      >
-        <Icon name="chevron-forward" size={16} />
-      </SpringPressable>
+      />
     </View>
   );
 }
@@ -57,11 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginVertical: -8,
     marginRight: -12,
-  },
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

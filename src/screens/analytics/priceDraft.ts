@@ -22,3 +22,15 @@ export function createPriceDraft(entry: PriceEntry | null): PriceDraft {
   ) as PriceTexts;
   return { entry, idText: '', priceTexts, isSubmitted: false };
 }
+
+export function isDraftChanged({
+  entry,
+  idText,
+  priceTexts,
+}: PriceDraft): boolean {
+  const initialTexts = createPriceDraft(entry).priceTexts;
+  return (
+    idText !== '' ||
+    TOKEN_KINDS.some(kind => priceTexts[kind] !== initialTexts[kind])
+  );
+}

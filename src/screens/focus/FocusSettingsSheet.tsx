@@ -69,6 +69,9 @@ export function FocusSettingsSheet() {
   return (
     <Sheet
       title={t('focus.lengths.title')}
+      hasUnsavedChanges={LENGTH_NAMES.some(
+        name => values[name] !== savedLengths[name],
+      )}
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
       <View

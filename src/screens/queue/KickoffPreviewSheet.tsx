@@ -12,7 +12,7 @@ import {
 } from '../../store/queue/kickoffThunks';
 import type { SheetProps } from '../../store/ui/sheetRequests';
 import { GUTTER } from '../../theme/layout';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair } from '../../components/ButtonPair';
 
 /** iOS draws nothing for a text view that is many screens tall. */
 const MAX_PREVIEW_LENGTH = 4000;

@@ -16,7 +16,7 @@ import { discardDraft } from '../../store/queue/queueFormThunks';
 import { deleteItem } from '../../store/queue/queueThunks';
 import type { SheetProps } from '../../store/ui/sheetRequests';
 import { sheetClosed } from '../../store/ui/uiSlice';
-import { ButtonPair } from './ButtonPair';
+import { ButtonPair } from '../../components/ButtonPair';
 import { ProjectFields } from './ProjectFields';
 import { useQueueItemForm } from './useQueueItemForm';
 

@@ -13,7 +13,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { deleteItem, moveItem } from '../../store/queue/queueThunks';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import { BUTTON_HEIGHT } from '../../theme/layout';
-import { CardSegment } from './CardSegment';
+import { CardSegment } from '../../components/CardSegment';
 import { QueueCheckbox } from './QueueCheckbox';
 import { SwipeToDelete } from './SwipeToDelete';
 

@@ -14,7 +14,7 @@ import { copyKickoffAgain } from '../../store/queue/kickoffThunks';
 import { selectSentBatches } from '../../store/queue/queueSelectors';
 import { deleteItem, requeueItems } from '../../store/queue/queueThunks';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../theme/layout';
-import { CardSegment } from './CardSegment';
+import { CardSegment } from '../../components/CardSegment';
 import {
   buildListEntries,
   getEntryKey,

@@ -10,9 +10,14 @@ export type OpenSheet = { key: number; request: SheetRequest };
 
 export type TabName = 'Home' | 'Queue' | 'Focus' | 'Analytics' | 'Settings';
 
+type SheetExit = 'close' | 'back';
+
 type UiState = {
   tab: TabName;
   sheet: OpenSheet | null;
+  hasUnsavedChanges: boolean;
+  /** The exit that waits for the user to confirm discarding the sheet's changes. */
+  pendingExit: SheetExit | null;
   toast: Toast | null;
   lastKey: number;
 };
@@ -20,6 +25,8 @@ type UiState = {
 const initialState: UiState = {
   tab: 'Home',
   sheet: null,
+  hasUnsavedChanges: false,
+  pendingExit: null,
   toast: null,
   lastKey: 0,
 };
@@ -28,13 +35,31 @@ const uiSlice = createSlice({
   name: 'ui',
   initialState,
   reducers: {
-    /** Replaces the open sheet. The toast goes too, because it would cover the sheet's button. */
+    /** Replaces the open sheet. The toast goes too, because it would cover the sheet's title. */
     sheetOpened(state, action: PayloadAction<SheetRequest>) {
       state.sheet = { key: ++state.lastKey, request: action.payload };
       state.toast = null;
     },
     sheetClosed(state) {
       state.sheet = null;
+    },
+    /** The user asked to close the sheet without saving. */
+    sheetCloseRequested(state) {
+      if (state.hasUnsavedChanges) {
+        state.pendingExit = 'close';
+      } else {
+        state.sheet = null;
+      }
+    },
+    unsavedChangesReported(state, action: PayloadAction<boolean>) {
+      state.hasUnsavedChanges = action.payload;
+      state.pendingExit = null;
+    },
+    discardRequested(state, action: PayloadAction<SheetExit>) {
+      state.pendingExit = action.payload;
+    },
+    discardCancelled(state) {
+      state.pendingExit = null;
     },
     /** The sheet with this key has left the screen. Another one may have opened since. */
     sheetDismissed(state, action: PayloadAction<number>) {
@@ -56,10 +81,14 @@ const uiSlice = createSlice({
 
 export const uiReducer = uiSlice.reducer;
 export const {
+  discardCancelled,
+  discardRequested,
   sheetClosed,
+  sheetCloseRequested,
   sheetDismissed,
   sheetOpened,
   tabSelected,
   toastDismissed,
   toastShown,
+  unsavedChangesReported,
 } = uiSlice.actions;

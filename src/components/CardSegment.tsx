@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Colors } from '../../theme/colors';
+import type { Colors } from '../theme/colors';
 import {
   CARD_RADIUS,
   CARD_SHADOW,
   FLOATING_SHADOW,
   GUTTER,
-} from '../../theme/layout';
-import { useStyles } from '../../theme/ThemeContext';
+} from '../theme/layout';
+import { useStyles } from '../theme/ThemeContext';
 
 type CardSegmentProps = PropsWithChildren<{
   isFirst: boolean;

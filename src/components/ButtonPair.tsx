@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 
 /** Two buttons side by side, or stacked when text is large. */
 export function ButtonPair({
