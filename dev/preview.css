@@ -51,3 +51,9 @@ textarea:focus {
 .time-picker::-webkit-calendar-picker-indicator {
   display: none;
 }
+
+/* Stands in for iOS's Menlo, which derives from DejaVu Sans Mono. */
+@font-face {
+  font-family: Menlo;
+  src: local('Menlo Regular'), local('DejaVu Sans Mono'), local('Consolas');
+}
