@@ -20,27 +20,31 @@ export function createRepo(
   getNow: () => number,
 ): Repo {
   const writableTableNames = new Set<TableName>();
+  // Loading is retried while any table is unreadable, and each retry would add a copy.
+  const quarantinedTableNames = new Set<TableName>();
 
   async function readTable<Name extends TableName>(
     name: Name,
   ): Promise<LoadTableResult<Name>> {
     const key = getTableKey(name);
     const text = await keyValueStore.getItem(key);
-    if (text === null) {
-      return { status: 'missing' };
-    }
-    const table = decodeTable(name, text);
+    const table = decodeTable(name, text ?? '');
     if (table.status === 'newer_version') {
       return table;
     }
     if (table.status === 'valid') {
       return { status: 'loaded', rows: table.rows };
     }
-    await keyValueStore.setItem(`${key}.quarantine.${getNow()}`, text);
-    const backup = decodeTable(
-      name,
-      (await keyValueStore.getItem(`${key}.backup`)) ?? '',
-    );
+    // The backup is written second, so one without its table means that the table was lost.
+    const backupText = await keyValueStore.getItem(`${key}.backup`);
+    if (text === null && backupText === null) {
+      return { status: 'missing' };
+    }
+    if (text !== null && !quarantinedTableNames.has(name)) {
+      await keyValueStore.setItem(`${key}.quarantine.${getNow()}`, text);
+      quarantinedTableNames.add(name);
+    }
+    const backup = decodeTable(name, backupText ?? '');
     if (backup.status === 'newer_version') {
       return backup;
     }

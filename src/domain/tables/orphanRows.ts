@@ -1,6 +1,6 @@
 import { deleteRow, type Edit } from './edits';
 import type { Row } from './rowSchema';
-import { getLiveRows, type Table, type Tables } from './tables';
+import { getLiveRows, type Tables } from './tables';
 
 const ACCOUNT_TABLE_NAMES = [
   'usageWindows',
@@ -9,6 +9,17 @@ const ACCOUNT_TABLE_NAMES = [
   'costArchives',
   'resetPlans',
 ] as const;
+
+type AccountRow = Row & { accountId: string };
+
+/** Returns the `accountId` of each live row that belongs to an account. */
+export function getReferencedAccountIds(tables: Tables): Set<string> {
+  return new Set(
+    ACCOUNT_TABLE_NAMES.flatMap(name =>
+      getLiveRows<AccountRow>(tables[name]).map(row => row.accountId),
+    ),
+  );
+}
 
 /** A row that came from iCloud may arrive before its parent, so only a tombstone orphans it. */
 function isOrphan(row: Row, parent: Row | undefined): boolean {
@@ -21,12 +32,11 @@ function isOrphan(row: Row, parent: Row | undefined): boolean {
  */
 export function deleteOrphanRows(tables: Tables): Edit[] {
   const { accounts, burnSamples, usageWindows } = tables;
-  const accountRowEdits = ACCOUNT_TABLE_NAMES.flatMap(name => {
-    const table: Table<Row & { accountId: string }> = tables[name];
-    return getLiveRows(table)
+  const accountRowEdits = ACCOUNT_TABLE_NAMES.flatMap(name =>
+    getLiveRows<AccountRow>(tables[name])
       .filter(row => isOrphan(row, accounts[row.accountId]))
-      .map(row => deleteRow(name, row.id));
-  });
+      .map(row => deleteRow(name, row.id)),
+  );
   // A sample follows its window's account, so Undo of a discarded window keeps its samples.
   const sampleEdits = getLiveRows(burnSamples)
     .filter(sample =>

@@ -44,18 +44,27 @@ export function refreshBusyBlocks(): AppThunk<Promise<void>> {
   };
 }
 
+/** Resolves to true if access is granted. A failed request is logged and counts as a denial. */
+function requestCalendarAccess(): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { calendar, logger }) =>
+    calendar.requestAccess().catch(error => {
+      logger.logError('Calendar.requestAccess failed', error);
+      return false;
+    });
+}
+
 /** Asks for access first. The setting turns on whatever the answer, so that a denial shows its note. */
 export function turnCalendarOn(): AppThunk {
-  return requirePro(async (dispatch, _getState, { calendar }) => {
-    await calendar.requestAccess();
+  return requirePro(async dispatch => {
+    await dispatch(requestCalendarAccess());
     dispatch(changeDeviceSettings({ calendarOn: true }));
   });
 }
 
 /** Shows the system prompt, or the system settings once the prompt has been declined. */
 export function allowCalendarAccess(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { calendar }) => {
-    const isGranted = await calendar.requestAccess();
+  return async dispatch => {
+    const isGranted = await dispatch(requestCalendarAccess());
     await dispatch(isGranted ? refreshBusyBlocks() : openSystemSettings());
   };
 }

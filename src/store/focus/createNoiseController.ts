@@ -24,7 +24,12 @@ export function createNoiseController({
   services: { clock, logger, noisePlayer },
 }: ListenerContext): NoiseController {
   let playingNoise: Noise = 'off';
+  let hasPlayFailed = false;
   let cancelSampleTimer: CancelTimer | null = null;
+
+  function isPlaying(): boolean {
+    return playingNoise !== 'off' && !hasPlayFailed;
+  }
 
   function isChainAudible(): boolean {
     const chain = selectRunningChain(getState());
@@ -36,11 +41,13 @@ export function createNoiseController({
       return;
     }
     playingNoise = noise;
+    hasPlayFailed = false;
     if (noise === 'off') {
       noisePlayer.stop();
       return;
     }
     noisePlayer.play(noise).catch(error => {
+      hasPlayFailed = playingNoise === noise;
       logger.logError(`NoisePlayer.play failed for loop "${noise}"`, error);
       dispatch(toastShown({ message: t('focus.noise.failed') }));
     });
@@ -57,14 +64,15 @@ export function createNoiseController({
       cancelSample();
     }
     // iOS lets audio continue in the background, but not start there.
-    const canPlay = isForeground || playingNoise !== 'off';
+    // A loop that failed turns off there, so the next foreground tries it again.
+    const canPlay = isForeground || isPlaying();
     const shouldPlay =
       canPlay && (isChainAudible() || cancelSampleTimer !== null);
     setNoise(shouldPlay ? selectSettings(getState()).noise : 'off');
   }
 
   return {
-    isPlaying: () => playingNoise !== 'off',
+    isPlaying,
     update,
     playSample({ isReselected }) {
       if (isReselected) {

@@ -1,5 +1,7 @@
+import { repairLostParents } from '../../domain/tables/repairLostParents';
 import type { Tables } from '../../domain/tables/tables';
 import { SECOND_MS } from '../../domain/time/durations';
+import { t } from '../../i18n/i18n';
 import type { CancelTimer } from '../../services/Clock';
 import { createSerialRunner } from '../../services/createSerialRunner';
 import { createTableWriter } from '../../storage/createTableWriter';
@@ -59,7 +61,15 @@ export function startStorageListeners({
       storedTables,
       () => getState().tables,
     );
-    dispatch(tablesLoaded(result.tables));
+    dispatch(
+      tablesLoaded(
+        repairLostParents(
+          result.tables,
+          result.recoveredTableNames,
+          t('common.defaultAccountName'),
+        ),
+      ),
+    );
     dispatch(repairTables());
     dispatch(
       appStarted({ hasRecoveredData: result.recoveredTableNames.length > 0 }),

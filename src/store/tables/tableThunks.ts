@@ -3,6 +3,7 @@ import {
   type Edit,
   type EditContext,
 } from '../../domain/tables/edits';
+import { deleteOrphanRows } from '../../domain/tables/orphanRows';
 import type { Services } from '../../services/Services';
 import type { AppThunk } from '../storeTypes';
 import { toastDismissed, toastShown } from '../ui/uiSlice';
@@ -35,5 +36,7 @@ export function undoToastEdits(): AppThunk {
     const undoEdits = getState().ui.toast?.undoEdits ?? [];
     dispatch(toastDismissed());
     dispatch(commitEdits(undoEdits));
+    // A pull may have deleted the account of a restored row while the toast was shown.
+    dispatch(commitEdits(deleteOrphanRows(getState().tables)));
   };
 }
