@@ -11,12 +11,21 @@ const MAX_SUGGESTION_COUNT = 6;
 
 export type KnownProject = Omit<QueueFormValues, 'text'>;
 
-/** Returns each project with the repo path and branch of its newest item, most recently used first. */
-export function getKnownProjects(queueItems: Table<QueueItem>): KnownProject[] {
+/** Returns the newest item of each project, most recently used first. */
+export function getNewestProjectItems(
+  queueItems: Table<QueueItem>,
+): QueueItem[] {
   const newestFirst = getLiveRows(queueItems)
     .filter(item => item.project !== null)
     .sort((a, b) => b.createdAt - a.createdAt || b.order - a.order);
-  return groupItems(newestFirst, item => item.project).map(([, [item]]) => {
+  return groupItems(newestFirst, item => item.project).map(
+    ([, [item]]) => item,
+  );
+}
+
+/** Returns each project with the repo path and branch of its newest item, most recently used first. */
+export function getKnownProjects(queueItems: Table<QueueItem>): KnownProject[] {
+  return getNewestProjectItems(queueItems).map(item => {
     const { project, repoPath, branch } = getFormValues(item);
     return { project, repoPath, branch };
   });

@@ -1,15 +1,18 @@
-import { getLiveRows, type Table } from '../tables/tables';
 import { groupItems } from './groupItems';
+import { getArchivedItems, type QueueTables } from './queueArchive';
 import { compareQueueItems } from './queuedItems';
 import type { QueueItem } from './queueItemSchema';
 
 /** The items that one kickoff sent. */
 export type SentBatch = { sentAt: number; items: QueueItem[] };
 
-/** Returns the sent items by kickoff, newest kickoff first. */
-export function getSentBatches(queueItems: Table<QueueItem>): SentBatch[] {
-  const sentItems = getLiveRows(queueItems)
-    .filter(item => item.status === 'sent')
+/** Returns the sent items, archived or not, by kickoff, newest kickoff first. */
+export function getSentBatches(tables: QueueTables): SentBatch[] {
+  const sentItems = [
+    ...Object.values(tables.queueItems),
+    ...getArchivedItems(tables),
+  ]
+    .filter(item => item.deletedAt === null && item.status === 'sent')
     .sort(compareQueueItems);
   // Sync merges `status` and `sentAt` separately, so a sent item may lack `sentAt`.
   return groupItems(sentItems, item => item.sentAt ?? item.updatedAt)

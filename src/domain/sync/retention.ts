@@ -1,3 +1,6 @@
+import { getCostArchiveId } from '../cost/costArchiveSchema';
+import { getModelUsageId, type ModelUsage } from '../cost/modelUsageSchema';
+import { getArchivedUsage } from '../cost/usageRecords';
 import type { FocusSession } from '../focus/focusSessionSchema';
 import { isFocusSessionFolded } from '../focus/focusTotals';
 import { isPastRetention } from '../retention/isPastRetention';
@@ -19,22 +22,48 @@ function isRowExpired(
     : isPastRetention(table, row, now);
 }
 
-/** Merges `changes`, except those that would bring back a pruned row. */
+/** Returns true if `row` is a live `modelUsage` row whose reading the cost archives have already. */
+function isUsageArchived(
+  tables: Tables,
+  table: TableName,
+  row: AnyRow,
+): boolean {
+  if (table !== 'modelUsage' || row.deletedAt !== null) {
+    return false;
+  }
+  const { id, accountId, weekStart, readAt } = row as ModelUsage;
+  return getArchivedUsage(tables, getCostArchiveId(accountId, weekStart)).some(
+    record =>
+      record.weekStart === weekStart &&
+      record.readAt >= readAt &&
+      getModelUsageId(record) === id,
+  );
+}
+
+/** Merges `changes`, except those that would bring back a pruned or archived row. */
 export function mergeUnexpiredChanges<PulledChange extends Change>(
   localTables: Tables,
   changes: readonly PulledChange[],
   now: number,
 ): { tables: Tables; expiredChanges: PulledChange[] } {
   // Expiry can depend on a row in the same pull, such as the totals that replace a session.
-  const tables = mergeChanges(localTables, changes);
-  const expiredChanges = changes.filter(
-    ({ table, row: { id } }) =>
-      localTables[table][id] === undefined &&
-      isRowExpired(tables, table, tables[table][id], now),
-  );
-  const draft = createTablesDraft(tables);
-  expiredChanges.forEach(({ table, row }) =>
-    draft.setRow(table, row.id, undefined),
-  );
+  const merged = mergeChanges(localTables, changes);
+  // A second draft, so that a table keeps its identity if all of its changes are dropped.
+  const draft = createTablesDraft(localTables);
+  const expiredChanges: PulledChange[] = [];
+  for (const change of changes) {
+    const { table } = change;
+    const row: AnyRow | undefined = merged[table][change.row.id];
+    if (row === undefined) {
+      // The queue's archive has this change already.
+      continue;
+    }
+    const isNew = localTables[table][row.id] === undefined;
+    if (isNew && isRowExpired(merged, table, row, now)) {
+      expiredChanges.push(change);
+    } else if (!isNew || !isUsageArchived(merged, table, row)) {
+      draft.setRow(table, row.id, row);
+    }
+  }
   return { tables: draft.getTables(), expiredChanges };
 }

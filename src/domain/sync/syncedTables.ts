@@ -10,6 +10,7 @@ export const MERGE_POLICIES: Record<TableName, 'field' | 'row' | 'local'> = {
   modelUsage: 'row',
   modelPrices: 'row',
   resetPlans: 'row',
+  queueArchives: 'local',
   queueItems: 'field',
   queueDrafts: 'local',
   focusTotals: 'row',

@@ -1,3 +1,7 @@
+import {
+  getArchivedItems,
+  getUnsentArchivedItems,
+} from '../queue/queueArchive';
 import { createTablesDraft } from '../tables/createTablesDraft';
 import type { AnyRow, Row } from '../tables/rowSchema';
 import type { Table, TableName, Tables } from '../tables/tables';
@@ -25,25 +29,28 @@ export function setSentFlag(
 // A table is immutable, so it is scanned once per table object.
 const unsentRowsByTable = new WeakMap<Table<Row>, readonly Row[]>();
 
-function getUnsentRows(table: Table<Row>): readonly Row[] {
+function getUnsentRows(tables: Tables, name: TableName): readonly Row[] {
+  const table: Table<Row> = tables[name];
   let rows = unsentRowsByTable.get(table);
   if (rows === undefined) {
     rows = Object.values(table).filter(row => !row.sync?.isSent);
     unsentRowsByTable.set(table, rows);
   }
-  return rows;
+  return name === 'queueItems'
+    ? [...rows, ...getUnsentArchivedItems(tables)]
+    : rows;
 }
 
 /** Returns the rows that iCloud lacks, parents first. */
 export function getUnsentChanges(tables: Tables): Change[] {
   return SYNCED_TABLE_NAMES.flatMap(table =>
-    getUnsentRows(tables[table]).map(row => ({ table, row })),
+    getUnsentRows(tables, table).map(row => ({ table, row })),
   );
 }
 
 export function countUnsentRows(tables: Tables): number {
   return SYNCED_TABLE_NAMES.reduce(
-    (count, name) => count + getUnsentRows(tables[name]).length,
+    (count, name) => count + getUnsentRows(tables, name).length,
     0,
   );
 }
@@ -65,7 +72,8 @@ export function markChangesSent(
 export function markAllRowsUnsent(tables: Tables): Tables {
   const draft = createTablesDraft(tables);
   for (const table of SYNCED_TABLE_NAMES) {
-    for (const row of Object.values<Row>(tables[table])) {
+    const archivedRows = table === 'queueItems' ? getArchivedItems(tables) : [];
+    for (const row of [...Object.values<Row>(tables[table]), ...archivedRows]) {
       if (row.sync?.isSent) {
         draft.setRow(table, row.id, setSentFlag(table, row, false));
       }

@@ -1,3 +1,4 @@
+import { getStoredRow } from './getStoredRow';
 import type { AnyRow } from './rowSchema';
 import type { TableName, Tables } from './tables';
 
@@ -13,10 +14,10 @@ export type TablesDraft = {
  * table keeps its identity, so it is neither written nor rendered again.
  */
 export function createTablesDraft(tables: Tables): TablesDraft {
-  const changedTables: Partial<Record<TableName, Record<string, AnyRow>>> = {};
+  let nextTables = tables;
 
   function getRow(name: TableName, id: string): AnyRow | undefined {
-    return (changedTables[name] ?? tables[name])[id];
+    return getStoredRow(nextTables, name, id);
   }
 
   return {
@@ -25,16 +26,16 @@ export function createTablesDraft(tables: Tables): TablesDraft {
       if (row === getRow(name, id)) {
         return;
       }
-      const table = (changedTables[name] ??= { ...tables[name] });
+      if (nextTables[name] === tables[name]) {
+        nextTables = { ...nextTables, [name]: { ...tables[name] } };
+      }
+      const table: Record<string, AnyRow> = nextTables[name];
       if (row === undefined) {
         delete table[id];
       } else {
         table[id] = row;
       }
     },
-    getTables: () =>
-      Object.keys(changedTables).length === 0
-        ? tables
-        : ({ ...tables, ...changedTables } as Tables),
+    getTables: () => nextTables,
   };
 }

@@ -1,4 +1,5 @@
-import type { AnyRow, RowFields } from './rowSchema';
+import { getStoredRow } from './getStoredRow';
+import type { RowFields } from './rowSchema';
 import type { RowOf, TableName, Tables } from './tables';
 
 type Target = { table: TableName; id: string };
@@ -75,9 +76,12 @@ function invertEdit(tables: Tables, edit: Edit): Edit[] {
     case 'purge':
       return [];
     case 'update': {
-      const row: AnyRow | undefined = tables[table][id];
+      const row = getStoredRow(tables, table, id);
+      if (row === undefined) {
+        return [];
+      }
       const previousFields = Object.keys(edit.fields)
-        .filter(name => row !== undefined && row[name] !== edit.fields[name])
+        .filter(name => row[name] !== edit.fields[name])
         .map(name => [name, row[name]]);
       return [{ ...edit, fields: Object.fromEntries(previousFields) }];
     }

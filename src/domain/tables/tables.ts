@@ -8,6 +8,7 @@ import { focusChainSchema } from '../focus/focusChainSchema';
 import { focusSessionSchema } from '../focus/focusSessionSchema';
 import { focusTotalsSchema } from '../focus/focusTotalsSchema';
 import { desktopReportSchema } from '../pairing/desktopReportSchema';
+import { queueArchiveSchema } from '../queue/queueArchiveSchema';
 import { queueDraftSchema } from '../queue/queueDraftSchema';
 import { queueItemSchema } from '../queue/queueItemSchema';
 import { resetPlanSchema } from '../resetPlan/resetPlanSchema';
@@ -30,6 +31,7 @@ export const TABLE_SCHEMAS = {
   modelUsage: modelUsageSchema,
   modelPrices: modelPriceSchema,
   resetPlans: resetPlanSchema,
+  queueArchives: queueArchiveSchema,
   queueItems: queueItemSchema,
   queueDrafts: queueDraftSchema,
   focusTotals: focusTotalsSchema,

@@ -22,8 +22,8 @@ export const selectQueueGroups = createSelector(
 );
 
 export const selectSentBatches = createSelector(
-  [selectQueueTable],
-  getSentBatches,
+  [selectQueueTable, (state: RootState) => state.tables.queueArchives],
+  (queueItems, queueArchives) => getSentBatches({ queueItems, queueArchives }),
 );
 
 export const selectKnownProjects = createSelector(
