@@ -13,6 +13,7 @@ import { startPairingListeners } from './pairing/pairingListeners';
 import { startProListeners } from './pro/proListeners';
 import { startQueueListeners } from './queue/queueListeners';
 import { rootReducer } from './rootReducer';
+import { startRetentionListeners } from './storage/retentionListeners';
 import { startStorageListeners } from './storage/storageListeners';
 import type { AppDispatch, ListenerContext, RootState } from './storeTypes';
 import { startSyncListeners } from './sync/syncListeners';
@@ -53,6 +54,7 @@ export function createAppStore(services: Services): AppStore {
   startQueueListeners(context);
   startFocusListeners(context);
   startAnalyticsListeners(context);
+  startRetentionListeners(context);
   startGlanceListeners(context);
   startSyncListeners(context);
   startPairingListeners(context);

@@ -1,14 +1,13 @@
 import { updateBurnAlertTimes } from '../../domain/burn/burnAlertTimes';
 import { archiveModelUsage } from '../../domain/retention/archiveModelUsage';
-import { pruneUsageHistory } from '../../domain/retention/pruneUsageHistory';
 import type { Edit } from '../../domain/tables/edits';
 import { selectUnlockedAccounts } from '../accounts/accountSelectors';
-import { isAppActivation, isDerivedStateOutdated } from '../listenerPredicates';
+import { isDerivedStateOutdated } from '../listenerPredicates';
 import { selectIsPro } from '../pro/proSlice';
 import type { ListenerContext } from '../storeTypes';
 import { commitEdits } from '../tables/tableThunks';
 
-/** Prunes old usage at launch and foreground, and keeps the burn alerts' times current. */
+/** Archives old usage that a pull delivers, and keeps the burn alerts' times current. */
 export function startAnalyticsListeners({
   dispatch,
   getState,
@@ -20,12 +19,6 @@ export function startAnalyticsListeners({
       dispatch(commitEdits(edits));
     }
   }
-
-  startListening({
-    predicate: isAppActivation,
-    effect: () =>
-      commitNonEmptyEdits(pruneUsageHistory(getState().tables, clock.getNow())),
-  });
 
   // A sync pull can deliver years of old rows, which the next launch would have to load.
   startListening({

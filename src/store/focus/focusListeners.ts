@@ -1,5 +1,4 @@
 import { getNextTransition } from '../../domain/focus/focusChain';
-import { foldOldSessions } from '../../domain/focus/focusTotals';
 import type { CancelTimer } from '../../services/Clock';
 import {
   backgroundEntered,
@@ -7,7 +6,6 @@ import {
 } from '../environment/environmentSlice';
 import { isAppActivation, isDerivedStateOutdated } from '../listenerPredicates';
 import type { ListenerContext, RootState } from '../storeTypes';
-import { commitEdits } from '../tables/tableThunks';
 import { refreshBusyBlocks } from './calendarThunks';
 import { createNoiseController } from './createNoiseController';
 import { selectIsCalendarOn, selectRunningChain } from './focusSelectors';
@@ -63,7 +61,7 @@ function areBusyBlocksOutdated(
 }
 
 export function startFocusListeners(context: ListenerContext): void {
-  const { dispatch, getState, services, startListening } = context;
+  const { dispatch, startListening } = context;
   startChainListeners(context);
 
   startListening({
@@ -72,15 +70,5 @@ export function startFocusListeners(context: ListenerContext): void {
       (state.storage.status === 'ready' &&
         areBusyBlocksOutdated(state, previousState)),
     effect: () => dispatch(refreshBusyBlocks()),
-  });
-
-  startListening({
-    predicate: isAppActivation,
-    effect: () =>
-      dispatch(
-        commitEdits(
-          foldOldSessions(getState().tables, services.clock.getNow()),
-        ),
-      ),
   });
 }

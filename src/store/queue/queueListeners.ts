@@ -1,9 +1,7 @@
 import { purgeObsoleteDrafts } from '../../domain/queue/queueDrafts';
-import { archiveQueueItems } from '../../domain/retention/archiveQueueItems';
 import { SECOND_MS } from '../../domain/time/durations';
 import type { CancelTimer } from '../../services/Clock';
 import { backgroundEntered } from '../environment/environmentSlice';
-import { isAppActivation } from '../listenerPredicates';
 import { appStarted } from '../storage/storageSlice';
 import type { ListenerContext } from '../storeTypes';
 import { commitEdits } from '../tables/tableThunks';
@@ -12,10 +10,7 @@ import { draftChanged } from './queueSlice';
 
 export const DRAFT_WRITE_INTERVAL_MS = 2 * SECOND_MS;
 
-/**
- * Stores the form's draft at intervals during typing, and at once when the sheet or
- * the app is left. Archives old sent items at launch and foreground.
- */
+/** Stores the form's draft at intervals during typing, and at once when the sheet or the app is left. */
 export function startQueueListeners({
   dispatch,
   getState,
@@ -44,15 +39,6 @@ export function startQueueListeners({
       backgroundEntered.match(action) ||
       state.ui.sheet !== previousState.ui.sheet,
     effect: flushDraft,
-  });
-  startListening({
-    predicate: isAppActivation,
-    effect: () =>
-      dispatch(
-        commitEdits(
-          archiveQueueItems(getState().tables, services.clock.getNow()),
-        ),
-      ),
   });
   startListening({
     actionCreator: appStarted,

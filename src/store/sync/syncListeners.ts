@@ -1,7 +1,6 @@
 import { resolveConflicts } from '../../domain/sync/resolveConflicts';
 import { SYNCED_TABLE_NAMES } from '../../domain/sync/syncedTables';
 import { updateSyncState } from '../../domain/sync/syncState';
-import { eraseOldTombstones } from '../../domain/sync/tombstones';
 import { t } from '../../i18n/i18n';
 import { createSyncEngine } from '../../sync/createSyncEngine';
 import type { Replica } from '../../sync/Replica';
@@ -85,14 +84,6 @@ export function startSyncListeners(context: ListenerContext): void {
         dispatch(syncRequested());
         return context.waitForListeners();
       });
-    },
-  });
-
-  startListening({
-    predicate: isAppActivation,
-    effect: () => {
-      const { tables } = getState();
-      dispatch(commitEdits(eraseOldTombstones(tables, clock.getNow())));
     },
   });
 
