@@ -25,7 +25,7 @@ import {
 } from './windowState';
 
 /** Two ends this close are the same window. */
-const SAME_WINDOW_TOLERANCE_MS = HOUR_MS;
+export const SAME_WINDOW_TOLERANCE_MS = HOUR_MS;
 
 type EndFields = Pick<
   UsageWindow,
