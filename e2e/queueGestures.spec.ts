@@ -63,6 +63,22 @@ test.describe('with three groups', () => {
     ]);
   });
 
+  test('a fast drag past the group ends at its last position', async ({
+    page,
+  }) => {
+    await dragByTouch(page, page.getByTestId('drag-handle-item-1'), {
+      y: 500,
+      stepCount: 2,
+    });
+
+    await expect(getRows(page)).toHaveText([
+      COUPON,
+      SPLIT,
+      RETRY,
+      ...OTHER_GROUPS,
+    ]);
+  });
+
   test('the list still responds after a tap on a drag handle', async ({
     page,
   }) => {

@@ -1,10 +1,8 @@
-const STEP_COUNT = 16;
-
-/** Touches the center of `locator`, moves by `x` and `y` points over several frames, and releases. */
+/** Touches the center of `locator`, moves by `x` and `y` points in `stepCount` frames, and releases. */
 export async function dragByTouch(
   page,
   locator,
-  { x = 0, y = 0, beforeRelease = async () => {} },
+  { x = 0, y = 0, stepCount = 16, beforeRelease = async () => {} },
 ) {
   const box = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
@@ -19,11 +17,11 @@ export async function dragByTouch(
     );
   }
 
-  for (let step = 0; step <= STEP_COUNT; step++) {
+  for (let step = 0; step <= stepCount; step++) {
     await sendTouch(step === 0 ? 'touchStart' : 'touchMove', [
       {
-        x: box.x + box.width / 2 + (x * step) / STEP_COUNT,
-        y: box.y + box.height / 2 + (y * step) / STEP_COUNT,
+        x: box.x + box.width / 2 + (x * step) / stepCount,
+        y: box.y + box.height / 2 + (y * step) / stepCount,
       },
     ]);
   }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { Footnote } from './Footnote';
 
 type SectionProps = PropsWithChildren<{
   title: string;
@@ -17,18 +18,14 @@ export function Section({
 }: SectionProps) {
   return (
     <View style={styles.section}>
-      <View style={[styles.header, styles.inset]}>
+      <View style={styles.header}>
         <AppText variant="section" color="textSecondary" role="heading">
           {title}
         </AppText>
         {accessory}
       </View>
       {children}
-      {footnote !== undefined && (
-        <AppText variant="caption" color="textMuted" style={styles.inset}>
-          {footnote}
-        </AppText>
-      )}
+      {footnote !== undefined && <Footnote>{footnote}</Footnote>}
     </View>
   );
 }
@@ -41,6 +38,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
+    paddingHorizontal: 4,
   },
-  inset: { paddingHorizontal: 4 },
 });

@@ -5,7 +5,10 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
     if (message !== null) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Unqueued, it would be cut off when VoiceOver's focus moves, as when a sheet closes.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

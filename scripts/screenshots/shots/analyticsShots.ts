@@ -52,6 +52,15 @@ export const SHOTS: Shots = {
       await tapButton(page, /^Opus 5\.6, /);
     },
   },
+  'analytics-price-discard': {
+    scenario: 'analytics-runs-out',
+    prepare: async page => {
+      await openPrices(page);
+      await tapButton(page, 'Add a model');
+      await page.getByLabel('Model ID').fill('claude-opus-6');
+      await tapButton(page, 'Close');
+    },
+  },
   'analytics-price-errors': {
     scenario: 'analytics-runs-out',
     prepare: async page => {

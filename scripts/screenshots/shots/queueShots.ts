@@ -39,5 +39,10 @@ export const SHOTS: Shots = {
   'queue-form-edit': createShot('queue-long-text', /^Trace the upload/),
   'queue-preview': createShot('queue-projects', 'Select all', /^Compose/),
   'queue-sent': createShot('queue-projects', 'Sent'),
+  'queue-deleted-toast': createShot(
+    'queue-projects',
+    /^Split the cart/,
+    'Delete idea',
+  ),
   'queue-sent-empty': createShot('fresh', 'Sent'),
 };

@@ -5,12 +5,15 @@ import { GUTTER } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
+import { InlineMessage } from '../InlineMessage';
 
 type ConfirmationPromptProps = {
   title: string;
   description?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Why the last attempt failed. */
+  error?: string | null;
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -22,6 +25,7 @@ export function ConfirmationPrompt({
   description,
   confirmLabel,
   cancelLabel,
+  error,
   isBusy,
   onConfirm,
   onCancel,
@@ -40,6 +44,7 @@ export function ConfirmationPrompt({
           </AppText>
         )}
       </View>
+      {error ? <InlineMessage tone="error" message={error} /> : null}
       <ButtonPair
         secondary={
           <Button

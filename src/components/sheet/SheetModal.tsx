@@ -87,7 +87,7 @@ export function SheetModal({
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      handleComponent={SheetHandle}
       onDismiss={onDismissed}
     >
       <SheetPresentationContext value={{ isOpen, isList }}>
@@ -100,6 +100,16 @@ export function SheetModal({
 /** The library's own background is announced as an adjustable control. */
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={style} />;
+}
+
+/** The library's own handle is announced as an adjustable control too. */
+function SheetHandle() {
+  const styles = useStyles(createStyles);
+  return (
+    <View testID="sheet-handle" style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -135,6 +145,13 @@ function createStyles(colors: Colors) {
       backgroundColor: colors.background,
       boxShadow: `0 0 0 1px ${colors.border}`,
     },
-    handle: { width: 36, backgroundColor: colors.textMuted, opacity: 0.4 },
+    handle: { alignItems: 'center', paddingVertical: 10 },
+    handleIndicator: {
+      width: 36,
+      height: 4,
+      borderRadius: 2,
+      backgroundColor: colors.textMuted,
+      opacity: 0.4,
+    },
   });
 }

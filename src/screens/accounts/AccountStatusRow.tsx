@@ -4,6 +4,7 @@ import { AppText, MAX_FONT_SCALE } from '../../components/AppText';
 import { StillBat } from '../../components/bat/StillBat';
 import { Countdown } from '../../components/Countdown';
 import { Icon } from '../../components/Icon';
+import { SelectionIcon } from '../../components/SelectionIcon';
 import type { Account } from '../../domain/accounts/accountSchema';
 import {
   getAccountStatus,
@@ -28,7 +29,6 @@ import { GUTTER } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
 
 const BAT_WIDTH = 64;
-const INDICATOR_SIZE = 22;
 
 const AVAILABILITY_COLORS: Record<Availability, ColorName> = {
   available: 'success',
@@ -54,7 +54,6 @@ export function AccountStatusRow({ account }: { account: Account }) {
   const status = useTimedSelector((state, now) =>
     getAccountStatus(state.tables, account.id, now),
   );
-  const selectionIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
 
   function handlePress(): void {
     haptics.play('selection');
@@ -89,11 +88,11 @@ export function AccountStatusRow({ account }: { account: Account }) {
           <StatusLines {...status} />
         )}
       </View>
-      <Icon
-        name={isLocked ? 'lock-closed-outline' : selectionIcon}
-        size={INDICATOR_SIZE}
-        color={isSelected ? 'text' : 'textMuted'}
-      />
+      {isLocked ? (
+        <Icon name="lock-closed-outline" color="textMuted" />
+      ) : (
+        <SelectionIcon isSelected={isSelected} />
+      )}
     </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { InlineMessage } from '../../components/InlineMessage';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
@@ -51,7 +51,7 @@ export function AccountsSheet() {
             />
           ))}
         </Card>
-        <InlineMessage tone="info" message={t('accounts.description')} />
+        <Footnote>{t('accounts.description')}</Footnote>
       </Sheet>
     );
   }
@@ -98,7 +98,7 @@ export function AccountsSheet() {
           isOnlyAccount={accounts.length === 1}
         />
       ) : (
-        <InlineMessage tone="info" message={t('accounts.nameHint')} />
+        <Footnote>{t('accounts.nameHint')}</Footnote>
       )}
     </Sheet>
   );

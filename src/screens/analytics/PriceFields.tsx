@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { FieldGrid } from '../../components/FieldGrid';
+import { Footnote } from '../../components/Footnote';
 import { TextField } from '../../components/TextField';
 import { MAX_PRICE } from '../../domain/cost/modelPriceSchema';
 import {
@@ -9,8 +9,7 @@ import {
   type PriceErrors,
   type PriceIdError,
 } from '../../domain/cost/priceForm';
-import { TOKEN_KINDS, type TokenKind } from '../../domain/cost/tokenCost';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import type { TokenKind } from '../../domain/cost/tokenCost';
 import type { PriceDraft } from './priceDraft';
 
 type PriceFieldsProps = {
@@ -27,35 +26,31 @@ export function PriceFields({
   onChange,
 }: PriceFieldsProps) {
   const { t } = useTranslation();
-  const { isLargeText } = useResponsiveLayout();
 
   function renderPriceField(kind: TokenKind) {
     const error = priceErrors[kind];
-    const isFullWidth = isLargeText || kind === 'cacheRead';
     return (
-      <View key={kind} style={isFullWidth ? styles.fullWidth : styles.half}>
-        <TextField
-          label={t(`analytics.prices.kinds.${kind}`)}
-          placeholder={
-            OPTIONAL_TOKEN_KINDS.includes(kind)
-              ? t('analytics.prices.sameAsInput')
-              : undefined
-          }
-          inputMode="decimal"
-          selectTextOnFocus
-          value={draft.priceTexts[kind]}
-          onChangeText={text =>
-            onChange({
-              ...draft,
-              priceTexts: { ...draft.priceTexts, [kind]: text },
-            })
-          }
-          error={
-            error &&
-            t(`analytics.prices.priceErrors.${error}`, { max: MAX_PRICE })
-          }
-        />
-      </View>
+      <TextField
+        label={t(`analytics.prices.kinds.${kind}`)}
+        placeholder={
+          OPTIONAL_TOKEN_KINDS.includes(kind)
+            ? t('analytics.prices.sameAsInput')
+            : undefined
+        }
+        inputMode="decimal"
+        selectTextOnFocus
+        value={draft.priceTexts[kind]}
+        onChangeText={text =>
+          onChange({
+            ...draft,
+            priceTexts: { ...draft.priceTexts, [kind]: text },
+          })
+        }
+        error={
+          error &&
+          t(`analytics.prices.priceErrors.${error}`, { max: MAX_PRICE })
+        }
+      />
     );
   }
 
@@ -77,17 +72,16 @@ export function PriceFields({
           }
         />
       )}
-      <AppText variant="caption" color="textMuted" style={styles.unit}>
-        {t('analytics.prices.unit')}
-      </AppText>
-      <View style={styles.grid}>{TOKEN_KINDS.map(renderPriceField)}</View>
+      <Footnote>{t('analytics.prices.unit')}</Footnote>
+      <FieldGrid>
+        {renderPriceField('input')}
+        {renderPriceField('output')}
+      </FieldGrid>
+      {renderPriceField('cacheRead')}
+      <FieldGrid>
+        {renderPriceField('cacheWrite5m')}
+        {renderPriceField('cacheWrite1h')}
+      </FieldGrid>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  unit: { paddingHorizontal: 4 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  fullWidth: { width: '100%' },
-  half: { flexBasis: '40%', flexGrow: 1 },
-});

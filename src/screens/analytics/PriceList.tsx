@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { DEFAULT_PRICES_DATE } from '../../domain/cost/defaultPrices';
 import { formatPrice } from '../../domain/cost/formatCost';
@@ -49,12 +48,12 @@ export function PriceList({ onEdit }: { onEdit: (entry: PriceEntry) => void }) {
 
   return (
     <>
-      <AppText variant="caption" color="textMuted" style={styles.caption}>
+      <Footnote>
         {t('analytics.prices.intro')}{' '}
         {t('analytics.prices.footnote', {
           date: moment.utc(DEFAULT_PRICES_DATE).format('MMMM YYYY'),
         })}
-      </AppText>
+      </Footnote>
       {hasUserPrices && (
         <DeletePricesCard
           scope="all"
@@ -65,5 +64,3 @@ export function PriceList({ onEdit }: { onEdit: (entry: PriceEntry) => void }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ caption: { paddingHorizontal: 4 } });

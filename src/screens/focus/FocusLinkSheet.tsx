@@ -1,11 +1,17 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { SelectionIcon } from '../../components/SelectionIcon';
 import { Sheet } from '../../components/sheet/Sheet';
 import { getQueuedItems } from '../../domain/queue/queuedItems';
 import type { QueueItem } from '../../domain/queue/queueItemSchema';
@@ -15,7 +21,7 @@ import { linkQueueItem } from '../../store/focus/focusThunks';
 import { openTab } from '../../store/ui/openTab';
 import { sheetClosed } from '../../store/ui/uiSlice';
 import type { Colors } from '../../theme/colors';
-import { BUTTON_HEIGHT, CARD_RADIUS, GUTTER } from '../../theme/layout';
+import { BUTTON_HEIGHT, GUTTER } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
 
 export function FocusLinkSheet() {
@@ -53,15 +59,15 @@ export function FocusLinkSheet() {
       <BottomSheetFlatList
         data={[null, ...items]}
         keyExtractor={(item: QueueItem | null) => item?.id ?? 'none'}
-        renderItem={renderOption}
+        renderItem={({ item, index }: ListRenderItemInfo<QueueItem | null>) => (
+          <CardSegment isFirst={index === 0} isLast={index === items.length}>
+            <LinkOption item={item} />
+          </CardSegment>
+        )}
         contentContainerStyle={styles.list}
       />
     </Sheet>
   );
-}
-
-function renderOption({ item }: { item: QueueItem | null }) {
-  return <LinkOption item={item} />;
 }
 
 /** A null `item` is the option that removes the link. */
@@ -85,11 +91,7 @@ function LinkOption({ item }: { item: QueueItem | null }) {
       onPress={handlePress}
       style={({ pressed }) => [styles.option, pressed && styles.pressed]}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'primary' : 'textMuted'}
-      />
+      <SelectionIcon isSelected={isSelected} />
       <View style={styles.labels}>
         <AppText numberOfLines={3}>{label}</AppText>
         {item?.project ? (
@@ -104,7 +106,7 @@ function LinkOption({ item }: { item: QueueItem | null }) {
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    list: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
+    list: { paddingVertical: 4 },
     option: {
       minHeight: BUTTON_HEIGHT,
       flexDirection: 'row',
@@ -112,9 +114,6 @@ function createStyles(colors: Colors) {
       gap: 12,
       paddingHorizontal: GUTTER,
       paddingVertical: 12,
-      borderRadius: CARD_RADIUS,
-      borderCurve: 'continuous',
-      backgroundColor: colors.surface,
     },
     pressed: { backgroundColor: colors.surfaceMuted },
     labels: { flex: 1, gap: 2 },

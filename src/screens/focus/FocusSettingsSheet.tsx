@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { FieldGrid } from '../../components/FieldGrid';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
@@ -16,7 +17,6 @@ import {
   type FocusLengthName,
   type FocusLengths,
 } from '../../domain/focus/focusLengths';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   selectFocusLengths,
@@ -42,7 +42,6 @@ function formatLengths(lengths: FocusLengths): Record<FocusLengthName, string> {
 export function FocusSettingsSheet() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isLargeText } = useResponsiveLayout();
   const savedLengths = useAppSelector(selectFocusLengths);
   const runningChain = useAppSelector(selectRunningChain);
   const [texts, setTexts] = useState(() => formatLengths(savedLengths));
@@ -91,23 +90,19 @@ export function FocusSettingsSheet() {
           />
         ))}
       </View>
-      <View style={styles.fields}>
+      <FieldGrid>
         {LENGTH_NAMES.map(name => (
-          <View
+          <TextField
             key={name}
-            style={isLargeText ? styles.fullField : styles.halfField}
-          >
-            <TextField
-              label={t(`focus.lengths.${name}`)}
-              value={texts[name]}
-              error={getError(name)}
-              inputMode="numeric"
-              selectTextOnFocus
-              onChangeText={text => setTexts({ ...texts, [name]: text })}
-            />
-          </View>
+            label={t(`focus.lengths.${name}`)}
+            value={texts[name]}
+            error={getError(name)}
+            inputMode="numeric"
+            selectTextOnFocus
+            onChangeText={text => setTexts({ ...texts, [name]: text })}
+          />
         ))}
-      </View>
+      </FieldGrid>
       {runningChain && (
         <InlineMessage tone="info" message={t('focus.lengths.nextChain')} />
       )}
@@ -121,7 +116,4 @@ export function FocusSettingsSheet() {
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  halfField: { flexGrow: 1, flexBasis: '40%' },
-  fullField: { width: '100%' },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { FieldGrid } from '../../components/FieldGrid';
 import { TextField } from '../../components/TextField';
 import { suggestProjects } from '../../domain/queue/knownProjects';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectKnownProjects } from '../../store/queue/queueSelectors';
 import { GUTTER } from '../../theme/layout';
@@ -21,7 +21,6 @@ const VERBATIM_INPUT_PROPS = {
 /** The project with its suggestions, the repo path and the branch. */
 export function ProjectFields({ form }: { form: QueueItemForm }) {
   const { t } = useTranslation();
-  const { isLargeText } = useResponsiveLayout();
   const knownProjects = useAppSelector(selectKnownProjects);
   const suggestions = suggestProjects(knownProjects, form.values);
   return (
@@ -51,22 +50,18 @@ export function ProjectFields({ form }: { form: QueueItemForm }) {
           </ScrollView>
         )}
       </View>
-      <View style={[styles.location, !isLargeText && styles.row]}>
-        <View style={!isLargeText && styles.repoPath}>
-          <TextField
-            {...form.getFieldProps('repoPath')}
-            {...VERBATIM_INPUT_PROPS}
-            placeholder={t('queue.form.repoPathPlaceholder')}
-          />
-        </View>
-        <View style={!isLargeText && styles.branch}>
-          <TextField
-            {...form.getFieldProps('branch')}
-            {...VERBATIM_INPUT_PROPS}
-            placeholder={t('queue.form.branchPlaceholder')}
-          />
-        </View>
-      </View>
+      <FieldGrid>
+        <TextField
+          {...form.getFieldProps('repoPath')}
+          {...VERBATIM_INPUT_PROPS}
+          placeholder={t('queue.form.repoPathPlaceholder')}
+        />
+        <TextField
+          {...form.getFieldProps('branch')}
+          {...VERBATIM_INPUT_PROPS}
+          placeholder={t('queue.form.branchPlaceholder')}
+        />
+      </FieldGrid>
     </>
   );
 }
@@ -76,8 +71,4 @@ const styles = StyleSheet.create({
   suggestions: { marginHorizontal: -GUTTER },
   suggestionsContent: { gap: 6, paddingHorizontal: GUTTER },
   suggestion: { maxWidth: 240 },
-  location: { columnGap: 8, rowGap: 12 },
-  row: { flexDirection: 'row' },
-  repoPath: { flex: 4 },
-  branch: { flex: 3 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, type AccessibilityProps } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { SelectionIcon } from '../../components/SelectionIcon';
 import { SpringPressable } from '../../components/SpringPressable';
 import type { QueueItem } from '../../domain/queue/queueItemSchema';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -24,11 +24,7 @@ export function QueueCheckbox({
       onPress={() => dispatch(toggleSelection([item]))}
       style={styles.checkbox}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'primary' : 'textMuted'}
-      />
+      <SelectionIcon isSelected={isSelected} />
     </SpringPressable>
   );
 }

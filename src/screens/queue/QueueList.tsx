@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
@@ -18,7 +18,35 @@ export function QueueList() {
     () => buildListEntries(groups, getEntryKey),
     [groups],
   );
-  const dragProps = useGroupDrag(entries);
+  const [rowHeights] = useState(() => new Map<string, number>());
+  const dragProps = useGroupDrag(entries, rowHeights);
+
+  const renderEntry = useCallback(
+    ({
+      item: entry,
+      drag,
+      isActive,
+    }: RenderItemParams<ListEntry<QueueGroup>>) =>
+      entry.kind === 'header' ? (
+        <QueueGroupHeader group={entry.section} />
+      ) : (
+        <View
+          onLayout={event =>
+            rowHeights.set(entry.key, event.nativeEvent.layout.height)
+          }
+        >
+          <QueueRow
+            item={entry.item}
+            isFirst={entry.index === 0}
+            isLast={entry.index === entry.itemCount - 1}
+            isDragged={isActive}
+            onDragStart={drag}
+          />
+        </View>
+      ),
+    [rowHeights],
+  );
+
   return (
     <DraggableFlatList
       {...dragProps}
@@ -30,24 +58,6 @@ export function QueueList() {
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}
-    />
-  );
-}
-
-function renderEntry({
-  item: entry,
-  drag,
-  isActive,
-}: RenderItemParams<ListEntry<QueueGroup>>): ReactElement {
-  return entry.kind === 'header' ? (
-    <QueueGroupHeader group={entry.section} />
-  ) : (
-    <QueueRow
-      item={entry.item}
-      isFirst={entry.index === 0}
-      isLast={entry.index === entry.itemCount - 1}
-      isDragged={isActive}
-      onDragStart={drag}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import {
   type GroupRange,
 } from './dragAutoscroll';
 import type { ListEntry } from './listEntries';
+import { useDropAtGroupEnds } from './useDropAtGroupEnds';
 
 type ListProps = Required<DraggableFlatListProps<ListEntry<QueueGroup>>>;
 type DragProps = Pick<
@@ -34,13 +35,15 @@ const ACTIVATION_DISTANCE = 14;
 // spring would leave that offset large, so the short spring always runs.
 const ANIMATION_CONFIG = { reduceMotion: ReduceMotion.Never };
 
-/** Returns the DraggableFlatList props that reorder `entries` and keep a drag inside its group. */
+/** Returns the DraggableFlatList props that reorder `entries` and keep a drag inside its group. `rowHeights` is keyed by entry. */
 export function useGroupDrag(
   entries: readonly ListEntry<QueueGroup>[],
+  rowHeights: ReadonlyMap<string, number>,
 ): DragProps {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const dragValues = useRef<DragValues | null>(null);
+  const [values, setValues] = useState<DragValues | null>(null);
+  const dragLimits = useDropAtGroupEnds(values);
   const groupRange = useRef<GroupRange>({ firstIndex: 0, lastIndex: 0 });
   const listRef: DragProps['ref'] = useRef(null);
   const stopAutoscroll = useRef<(() => void) | null>(null);
@@ -50,8 +53,15 @@ export function useGroupDrag(
 
   // The list displaces only the cells in its viewable range, and drops only among them.
   function limitRangeToGroup(): void {
-    dragValues.current?.viewableIndexMin.set(groupRange.current.firstIndex);
-    dragValues.current?.viewableIndexMax.set(groupRange.current.lastIndex);
+    values?.viewableIndexMin.set(groupRange.current.firstIndex);
+    values?.viewableIndexMax.set(groupRange.current.lastIndex);
+  }
+
+  /** A row that was never laid out is far from the viewport, so it counts as infinitely tall. */
+  function sumRowHeights(startIndex: number, endIndex: number): number {
+    return entries
+      .slice(startIndex, endIndex)
+      .reduce((sum, { key }) => sum + (rowHeights.get(key) ?? Infinity), 0);
   }
 
   return {
@@ -60,21 +70,22 @@ export function useGroupDrag(
     animationConfig: ANIMATION_CONFIG,
     // No row comes this near to an edge, so only `startAutoscroll` scrolls.
     autoscrollThreshold: -1,
-    onAnimValInit: values => {
-      dragValues.current = values;
-    },
+    onAnimValInit: setValues,
     onDragBegin: entryIndex => {
       const entry = entries[entryIndex];
-      const values = dragValues.current;
       if (entry.kind === 'item' && values !== null) {
         const firstIndex = entryIndex - entry.index;
-        groupRange.current = {
-          firstIndex,
-          lastIndex: firstIndex + entry.itemCount - 1,
-        };
+        const lastIndex = firstIndex + entry.itemCount - 1;
+        groupRange.current = { firstIndex, lastIndex };
         limitRangeToGroup();
         // The list keeps the translation of an earlier pan that moved no item.
         values.touchTranslate.set(0);
+        dragLimits.set({
+          firstIndex,
+          lastIndex,
+          distanceAbove: sumRowHeights(firstIndex, entryIndex),
+          distanceBelow: sumRowHeights(entryIndex + 1, lastIndex + 1),
+        });
         stopAutoscroll.current?.();
         stopAutoscroll.current = startAutoscroll(
           values,
@@ -91,7 +102,7 @@ export function useGroupDrag(
     onDragEnd: ({ from, to }) => {
       if (from === to) {
         // The list ends a drag by itself only when its data changes.
-        dragValues.current?.activeIndexAnim.set(-1);
+        values?.activeIndexAnim.set(-1);
       } else {
         dispatch(moveItem(entries[from].key, to - from));
       }
