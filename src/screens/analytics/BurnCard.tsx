@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { formatRate } from '../../domain/burn/formatRate';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { formatAge } from '../../domain/time/formatTime';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
@@ -17,7 +18,7 @@ import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import { GUTTER } from '../../theme/layout';
 import { BurnChart } from './BurnChart';
-import { describeBurn, formatRate, type BurnDescription } from './describeBurn';
+import { describeBurn, type BurnDescription } from './describeBurn';
 
 /** From this age, the card says how old its newest sample is. */
 const OLD_SAMPLE_AGE_MS = 10 * MINUTE_MS;
