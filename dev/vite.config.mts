@@ -1,5 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
+import { companionPlugin } from './companion/companionPlugin.mjs';
 
 // Libraries ship browser versions of some files under these extensions. The app itself has none.
 const EXTENSIONS = [
@@ -49,7 +50,7 @@ const define = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, companionPlugin],
   define,
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -1,5 +1,15 @@
 import type { z } from 'zod';
 import {
+  panelHeroSchema,
+  panelMenuBarSchema,
+  panelModelSchema,
+  panelOptionSchema,
+  panelRowKindSchema,
+  panelRowSchema,
+  panelSectionSchema,
+  panelToneSchema,
+} from '../../src/companion/panel/panelSchema';
+import {
   activityAttributesSchema,
   activityFrameSchema,
   activityFramesSchema,
@@ -38,4 +48,13 @@ export const CODABLE_SCHEMAS: CodableSchemas = {
   ActivityFrames: activityFramesSchema,
   CountdownAttributes: activityAttributesSchema,
   LiveActivityRequest: liveActivitySchema,
+
+  PanelHero: panelHeroSchema,
+  PanelMenuBar: panelMenuBarSchema,
+  PanelModel: panelModelSchema,
+  PanelOption: panelOptionSchema,
+  PanelRow: panelRowSchema,
+  PanelRowKind: panelRowKindSchema,
+  PanelSection: panelSectionSchema,
+  PanelTone: panelToneSchema,
 };
