@@ -1,10 +1,6 @@
+import { is24HourPattern } from '../domain/time/is24HourPattern';
 import type { Clock } from '../services/Clock';
 import NativeDeviceSettings from './specs/NativeDeviceSettings';
-
-/** In a Unicode date pattern, H and k are the 24-hour fields, and quoted text is literal. */
-function is24HourPattern(pattern: string): boolean {
-  return /[Hk]/.test(pattern.replace(/'[^']*'/g, ''));
-}
 
 export const systemClock: Clock = {
   getNow: () => Date.now(),
