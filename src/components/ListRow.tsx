@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import type { ColorName, Colors } from '../theme/colors';
 import { BUTTON_HEIGHT, GUTTER } from '../theme/layout';
 import { useStyles } from '../theme/ThemeContext';
@@ -35,6 +36,12 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  const { isLargeText } = useResponsiveLayout();
+  const valueText = value !== undefined && (
+    <AppText color="textMuted" isTabular style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
@@ -42,17 +49,14 @@ export function ListRow({
         <AppText color={color} numberOfLines={labelLineCount}>
           {label}
         </AppText>
+        {isLargeText && valueText}
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="textMuted" isTabular style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {accessory}
       {hasDisclosure && (
         <Icon name="chevron-forward" size={16} color="textMuted" />

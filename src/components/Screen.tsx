@@ -1,7 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
-import { GUTTER, HEADER_BUTTON_SIZE, MAX_CONTENT_WIDTH } from '../theme/layout';
+import type { Colors } from '../theme/colors';
+import {
+  getFadeShadow,
+  GUTTER,
+  HEADER_BUTTON_SIZE,
+  MAX_CONTENT_WIDTH,
+} from '../theme/layout';
+import { useStyles } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { StorageBanners } from './StorageBanners';
 
@@ -9,8 +16,10 @@ type ScreenProps = PropsWithChildren<{
   title: ReactNode;
   leftButton?: ReactNode;
   rightButton?: ReactNode;
+  /** Stays in view above the tab bar. It holds the primary button. */
+  footer?: ReactNode;
   maxWidth?: number;
-  /** Pass false when `children` scroll by themselves. They must then clear the tab bar. */
+  /** Pass false when `children` scroll by themselves. */
   isScrollable?: boolean;
 }>;
 
@@ -19,10 +28,12 @@ export function Screen({
   title,
   leftButton,
   rightButton,
+  footer,
   maxWidth = MAX_CONTENT_WIDTH,
   isScrollable = true,
   children,
 }: ScreenProps) {
+  const styles = useStyles(createStyles);
   const { topInset, tabBarTop } = useResponsiveLayout();
   const column = [styles.column, { maxWidth }];
   return (
@@ -51,7 +62,7 @@ export function Screen({
           contentContainerStyle={[
             column,
             styles.content,
-            { paddingBottom: tabBarTop + GUTTER },
+            { paddingBottom: footer ? GUTTER : tabBarTop + GUTTER },
           ]}
         >
           {children}
@@ -59,21 +70,35 @@ export function Screen({
       ) : (
         <View style={[column, styles.screen]}>{children}</View>
       )}
+      {footer && (
+        <View
+          style={[column, styles.footer, { paddingBottom: tabBarTop + 12 }]}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center' },
-  top: { zIndex: 1, gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 },
-  header: {
-    height: HEADER_BUTTON_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-  buttonSlot: { width: HEADER_BUTTON_SIZE },
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 2 },
-});
+function createStyles(colors: Colors) {
+  return StyleSheet.create({
+    screen: { flex: 1 },
+    column: { width: '100%', alignSelf: 'center' },
+    top: { zIndex: 1, gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 },
+    header: {
+      height: HEADER_BUTTON_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: 8,
+    },
+    buttonSlot: { width: HEADER_BUTTON_SIZE },
+    content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 2 },
+    footer: {
+      paddingHorizontal: GUTTER,
+      backgroundColor: colors.background,
+      boxShadow: getFadeShadow(colors.background),
+    },
+  });
+}

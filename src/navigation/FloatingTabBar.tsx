@@ -13,6 +13,7 @@ import type { TabName } from '../store/ui/uiSlice';
 import type { Colors } from '../theme/colors';
 import {
   FLOATING_SHADOW,
+  getFadeShadow,
   GUTTER,
   PILL_RADIUS,
   TAB_BAR_HEIGHT,
@@ -39,7 +40,8 @@ export function FloatingTabBar({ navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.container, { bottom: bottomInset }]}>
+    <View style={[styles.container, { paddingBottom: bottomInset }]}>
+      <View style={styles.scrim} />
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon, selectedIcon }) => {
           const isSelected = name === selectedTab;
@@ -82,10 +84,19 @@ function createStyles(colors: Colors) {
   return StyleSheet.create({
     container: {
       position: 'absolute',
-      left: GUTTER,
-      right: GUTTER,
+      left: 0,
+      right: 0,
+      bottom: 0,
+      paddingHorizontal: GUTTER,
       alignItems: 'center',
       pointerEvents: 'box-none',
+    },
+    // Hides the content that scrolls under the capsule.
+    scrim: {
+      ...StyleSheet.absoluteFill,
+      top: TAB_BAR_HEIGHT / 3,
+      backgroundColor: colors.background,
+      boxShadow: getFadeShadow(colors.background),
     },
     bar: {
       width: '100%',
@@ -95,7 +106,7 @@ function createStyles(colors: Colors) {
       padding: 4,
       borderRadius: PILL_RADIUS,
       backgroundColor: colors.surface,
-      boxShadow: FLOATING_SHADOW,
+      boxShadow: `0 0 0 0.5px ${colors.border}, ${FLOATING_SHADOW}`,
     },
     tab: {
       flex: 1,

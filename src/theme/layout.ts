@@ -13,3 +13,8 @@ export const MAX_CONTENT_WIDTH = 720;
 
 export const CARD_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.05)';
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.09)';
+
+/** Returns a shadow that fades scrolling content out above a bar whose background is `color`. */
+export function getFadeShadow(color: string): string {
+  return `0 -8px 10px 2px ${color}`;
+}

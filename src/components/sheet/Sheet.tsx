@@ -94,7 +94,11 @@ export function Sheet({
           {children}
         </View>
       ) : (
-        <SheetScrollView footerHeight={footerHeight}>
+        // The key starts each step at the top.
+        <SheetScrollView
+          key={onBack ? 'detail' : 'root'}
+          footerHeight={footerHeight}
+        >
           {children}
         </SheetScrollView>
       )}

@@ -54,13 +54,13 @@ export function PriceList({ onEdit }: { onEdit: (entry: PriceEntry) => void }) {
           date: moment.utc(DEFAULT_PRICES_DATE).format('MMMM YYYY'),
         })}
       </Footnote>
+      <Card>{entries.map(renderEntry)}</Card>
       {hasUserPrices && (
         <DeletePricesCard
           scope="all"
           onConfirm={() => dispatch(restoreDefaultPrices())}
         />
       )}
-      <Card>{entries.map(renderEntry)}</Card>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 
 type WeekPagerProps = {
   label: string;
@@ -20,9 +21,15 @@ export function WeekPager({
   onNext,
 }: WeekPagerProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useResponsiveLayout();
   return (
     <View style={styles.pager}>
-      <AppText variant="section" color="textMuted" isTabular>
+      <AppText
+        variant="section"
+        color="textMuted"
+        isTabular
+        style={isLargeText && styles.leadingLabel}
+      >
         {label}
       </AppText>
       <IconButton
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
     marginVertical: -8,
     marginRight: -12,
   },
+  leadingLabel: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import { selectWindowState } from '../../store/usageWindow/windowSelectors';
 import { CalendarNotice } from './CalendarNotice';
 import { ChainTimeline } from './ChainTimeline';
 import { describePlan } from './describePlan';
+import { FocusFrame } from './FocusFrame';
 import { FocusHeadline } from './FocusHeadline';
 import { LengthsRow } from './LengthsRow';
 import { LinkedItemRow } from './LinkedItemRow';
@@ -26,7 +27,15 @@ export function ChainSetup() {
   const options = useTimedSelector(state => selectChainOptions(state, now));
   const plan = planFocusChain(options, now);
   return (
-    <>
+    <FocusFrame
+      footer={
+        <Button
+          label={t('focus.start')}
+          icon="play"
+          onPress={() => dispatch(startFocusChain())}
+        />
+      }
+    >
       <CalendarNotice />
       <FocusHeadline
         pose={POSE_BY_WINDOW_STATE[windowState]}
@@ -42,11 +51,6 @@ export function ChainSetup() {
         <LinkedItemRow />
       </Card>
       <NoisePicker />
-      <Button
-        label={t('focus.start')}
-        icon="play"
-        onPress={() => dispatch(startFocusChain())}
-      />
-    </>
+    </FocusFrame>
   );
 }

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { dismissChainSummary } from '../../store/focus/focusThunks';
 import { ChainTimeline } from './ChainTimeline';
+import { FocusFrame } from './FocusFrame';
 import { FocusHeadline } from './FocusHeadline';
 import { StatPair } from './StatPair';
 import { useFocusStats } from './useFocusStats';
@@ -25,7 +26,14 @@ export function ChainSummary({ chain }: { chain: FocusChain }) {
   const reason = endedAt < chain.end ? 'stopped' : scheduledReason;
   const focusedMs = doneCount * chain.lengths.focusMin * MINUTE_MS;
   return (
-    <>
+    <FocusFrame
+      footer={
+        <Button
+          label={t('focus.summary.done')}
+          onPress={() => dispatch(dismissChainSummary())}
+        />
+      }
+    >
       <FocusHeadline
         pose="awake"
         title={t('focus.summary.title', { count: doneCount })}
@@ -59,10 +67,6 @@ export function ChainSummary({ chain }: { chain: FocusChain }) {
           ]}
         />
       </Card>
-      <Button
-        label={t('focus.summary.done')}
-        onPress={() => dispatch(dismissChainSummary())}
-      />
-    </>
+    </FocusFrame>
   );
 }

@@ -15,6 +15,7 @@ import { GUTTER } from '../../theme/layout';
 import { CalendarNotice } from './CalendarNotice';
 import { ChainControls } from './ChainControls';
 import { ChainTimeline } from './ChainTimeline';
+import { FocusFrame } from './FocusFrame';
 import { LinkedItemRow } from './LinkedItemRow';
 import { NoisePicker } from './NoisePicker';
 import { PhaseCountdown } from './PhaseCountdown';
@@ -55,7 +56,7 @@ export function RunningChain() {
     maxFontSizeMultiplier: MAX_RING_FONT_SCALE,
   } as const;
   return (
-    <>
+    <FocusFrame>
       <NotificationsDeniedBanner />
       <View style={styles.timer}>
         <PhaseRing size={ringSize} strokeWidth={RING_STROKE_WIDTH}>
@@ -83,7 +84,7 @@ export function RunningChain() {
       </Card>
       <NoisePicker />
       <CalendarNotice />
-    </>
+    </FocusFrame>
   );
 }
 

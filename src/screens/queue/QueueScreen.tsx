@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { CircleButton } from '../../components/CircleButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { composeKickoff } from '../../store/queue/kickoffThunks';
 import {
@@ -13,18 +12,12 @@ import {
 } from '../../store/queue/queueSelectors';
 import { toggleSelection } from '../../store/queue/queueThunks';
 import { sheetOpened } from '../../store/ui/uiSlice';
-import type { Colors } from '../../theme/colors';
-import { BUTTON_HEIGHT, GUTTER } from '../../theme/layout';
-import { useStyles } from '../../theme/ThemeContext';
+import { BUTTON_HEIGHT } from '../../theme/layout';
 import { QueueList } from './QueueList';
-
-const TOOLBAR_GAP = 12;
 
 export function QueueScreen() {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { tabBarTop } = useResponsiveLayout();
   const isEmpty = useAppSelector(
     state => selectQueuedItems(state).length === 0,
   );
@@ -42,6 +35,21 @@ export function QueueScreen() {
           onPress={() => dispatch(sheetOpened({ name: 'sentItems' }))}
         />
       }
+      footer={
+        !isEmpty && (
+          <View style={styles.toolbar}>
+            <View style={styles.compose}>
+              <ComposeButton />
+            </View>
+            <CircleButton
+              icon="add"
+              label={t('queue.add')}
+              size={BUTTON_HEIGHT}
+              onPress={openForm}
+            />
+          </View>
+        )
+      }
     >
       {isEmpty ? (
         <View style={styles.empty}>
@@ -54,22 +62,7 @@ export function QueueScreen() {
           </EmptyState>
         </View>
       ) : (
-        <>
-          <QueueList />
-          <View
-            style={[styles.toolbar, { paddingBottom: tabBarTop + TOOLBAR_GAP }]}
-          >
-            <View style={styles.compose}>
-              <ComposeButton />
-            </View>
-            <CircleButton
-              icon="add"
-              label={t('queue.add')}
-              size={BUTTON_HEIGHT}
-              onPress={openForm}
-            />
-          </View>
-        </>
+        <QueueList />
       )}
     </Screen>
   );
@@ -108,18 +101,8 @@ function ComposeButton() {
   );
 }
 
-function createStyles(colors: Colors) {
-  return StyleSheet.create({
-    empty: { flexGrow: 1, maxWidth: 330, alignSelf: 'center' },
-    toolbar: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: TOOLBAR_GAP,
-      paddingHorizontal: GUTTER,
-      backgroundColor: colors.background,
-      // Fades the list out above the buttons.
-      boxShadow: `0 -10px 12px 2px ${colors.background}`,
-    },
-    compose: { flex: 1 },
-  });
-}
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, maxWidth: 330, alignSelf: 'center' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  compose: { flex: 1 },
+});

@@ -23,7 +23,7 @@ export function useDropAtGroupEnds(
   const translation = values?.hoverAnim;
   const dropIndex = values?.spacerIndexAnim;
   useAnimatedReaction(
-    () => translation?.get() ?? 0,
+    () => translation?.value ?? 0,
     distance => {
       const group = limits.get();
       if (group === null) {
