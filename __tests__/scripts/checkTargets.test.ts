@@ -72,6 +72,11 @@ test.each([
     target => (target.swiftSource += 'UserDefaults(suiteName'),
     'lacks the reason 1C8F.1',
   ],
+  [
+    'BatnapMac',
+    target => (target.swiftSource += '\nstruct Billing {}'),
+    'declares the type Billing twice',
+  ],
 ])('fault %# in %s is reported', (targetName, modifyTarget, expectedText) => {
   expect(findProblemsAfter(targetName, modifyTarget)).toContainEqual(
     expect.stringContaining(expectedText),

@@ -1,5 +1,8 @@
 /** @jest-environment node */
-import { findForbiddenSources } from '../../scripts/iosChecks/checkBundle';
+import {
+  findBytecodeSizeProblems,
+  findForbiddenSources,
+} from '../../scripts/iosChecks/checkBundle';
 import { findMissingSelectors } from '../../scripts/iosChecks/checkNativeAdapters';
 import {
   findDanglingReferences,
@@ -14,6 +17,13 @@ test('reports a development file in the bundle', () => {
   expect(
     findForbiddenSources(['/app/src/a.ts', '/app/dev/b.ts'], '/app'),
   ).toEqual(['The production bundle contains dev/b.ts']);
+});
+
+test.each([
+  [5_499_999, 0],
+  [5_500_000, 1],
+])('bytecode of %d bytes gives %d problems', (byteCount, expectedCount) => {
+  expect(findBytecodeSizeProblems(byteCount)).toHaveLength(expectedCount);
 });
 
 test('reports an adapter whose parameter type differs from the generated one', () => {

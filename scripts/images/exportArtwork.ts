@@ -21,11 +21,11 @@ const COLOR_NAMES: ColorName[] = [
   'onPrimary',
 ];
 
-type ImageSize = { points: number; scales: number[] };
-
-const LARGE_SIZE: ImageSize = { points: 128, scales: [3] };
-/** The minimal Dynamic Island takes at most 36 points, and the watch is a 2x device. */
-const SMALL_SIZE: ImageSize = { points: 32, scales: [2, 3] };
+/** The watch and the Mac are 2x devices. */
+const SCALES = [2, 3];
+const LARGE_POINTS = 128;
+/** The minimal Dynamic Island takes at most 36 points. */
+const SMALL_POINTS = 32;
 
 /** Returns `svg` in grays that stand for opacity: black eyes become holes, and the wings and ears stay distinct. */
 function convertToMask(svg: string, palette: BatPalette): string {
@@ -61,12 +61,12 @@ async function renderGlyph(maskSvg: string): Promise<Buffer> {
 async function writeImageSet(
   name: string,
   source: Buffer,
-  { points, scales }: ImageSize,
+  points: number,
   renderingIntent: 'original' | 'template',
 ): Promise<void> {
   const directory = `${CATALOG}/${name}.imageset`;
   const images = [];
-  for (const scale of scales) {
+  for (const scale of SCALES) {
     const filename = `${name}@${scale}x.png`;
     const image = sharp(source)
       .trim()
@@ -105,10 +105,20 @@ export async function exportArtwork({
       const glyph = await renderGlyph(
         convertToMask(svg, faces[faceId].palette),
       );
-      await writeImageSet(names.imageName, image, LARGE_SIZE, 'original');
-      await writeImageSet(names.smallImageName, image, SMALL_SIZE, 'original');
-      await writeImageSet(names.glyphName, glyph, LARGE_SIZE, 'template');
-      await writeImageSet(names.smallGlyphName, glyph, SMALL_SIZE, 'template');
+      await writeImageSet(names.imageName, image, LARGE_POINTS, 'original');
+      await writeImageSet(
+        names.smallImageName,
+        image,
+        SMALL_POINTS,
+        'original',
+      );
+      await writeImageSet(names.glyphName, glyph, LARGE_POINTS, 'template');
+      await writeImageSet(
+        names.smallGlyphName,
+        glyph,
+        SMALL_POINTS,
+        'template',
+      );
     }
   }
 }

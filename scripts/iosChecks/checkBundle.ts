@@ -13,3 +13,14 @@ export function findForbiddenSources(
     .filter(sourcePath => FORBIDDEN_SOURCE_PATTERN.test(sourcePath))
     .map(sourcePath => `The production bundle contains ${sourcePath}`);
 }
+
+const MAX_BYTECODE_BYTES = 5_500_000;
+
+/** Returns a problem if the Hermes bytecode, `byteCount` bytes long, is over its budget. */
+export function findBytecodeSizeProblems(byteCount: number): string[] {
+  return byteCount < MAX_BYTECODE_BYTES
+    ? []
+    : [
+        `The Hermes bytecode has ${byteCount} bytes; it must stay under ${MAX_BYTECODE_BYTES}`,
+      ];
+}

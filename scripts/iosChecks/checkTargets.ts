@@ -37,6 +37,10 @@ const REQUIRED_KEYS: [RegExp, string][] = [
 /** Matches the App Group and iCloud container identifiers in Swift source. */
 const CONTAINER_ID_PATTERN = /(?<=")(group|iCloud)\.[\w.]+(?=")/g;
 
+/** Matches the name of each top-level Swift type that the whole target can see. */
+const TYPE_NAME_PATTERN =
+  /^(?:@\w+ )*(?:public )?(?:final )?(?:class|struct|enum|protocol|actor) (\w+)/gm;
+
 function getSettingValues(targets: Target[], settingName: string): string[] {
   return [
     ...new Set(
@@ -111,6 +115,13 @@ function findCapabilityProblems({
   ];
 }
 
+function findDuplicateTypes({ name, swiftSource }: Target): string[] {
+  return [...swiftSource.matchAll(TYPE_NAME_PATTERN)]
+    .map(([, typeName]) => typeName)
+    .filter((typeName, index, typeNames) => typeNames.indexOf(typeName) < index)
+    .map(typeName => `${name} declares the type ${typeName} twice`);
+}
+
 /** Returns each way in which the targets' embedding, ids, versions and capabilities disagree. */
 export function findTargetProblems(
   targets: Target[],
@@ -133,6 +144,7 @@ export function findTargetProblems(
       ),
     ),
     ...targets.flatMap(findCapabilityProblems),
+    ...targets.flatMap(findDuplicateTypes),
     ...listProblems([
       [
         getBundleId(macApp) === getBundleId(app),

@@ -1,9 +1,9 @@
 // Runs every check of the iOS build that needs no Xcode. Arguments select checks by name.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { codegenConfig, version } from '../../package.json';
 import { findMissingAssets } from './checkAssetNames';
-import { findForbiddenSources } from './checkBundle';
+import { findBytecodeSizeProblems, findForbiddenSources } from './checkBundle';
 import { findCodableMismatches } from './checkCodableFields';
 import { findMissingSelectors } from './checkNativeAdapters';
 import { createSwiftParser, findSwiftSyntaxErrors } from './checkSwiftSyntax';
@@ -17,6 +17,7 @@ import { listIosPaths, readXcodeObjects } from './xcodeProject';
 
 const OUTPUT_DIRECTORY = 'build/ios';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
+const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.hbc`;
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 const iosPaths = listIosPaths();
@@ -52,13 +53,16 @@ function checkBundle(): string[] {
     '-emit-binary',
     '-output-source-map',
     '-out',
-    `${OUTPUT_DIRECTORY}/main.hbc`,
+    BYTECODE_PATH,
     BUNDLE_PATH,
   ]);
-  return findForbiddenSources(
-    JSON.parse(readFileSync(`${BUNDLE_PATH}.map`, 'utf8')).sources,
-    process.cwd(),
-  );
+  return [
+    ...findForbiddenSources(
+      JSON.parse(readFileSync(`${BUNDLE_PATH}.map`, 'utf8')).sources,
+      process.cwd(),
+    ),
+    ...findBytecodeSizeProblems(statSync(BYTECODE_PATH).size),
+  ];
 }
 
 function checkAdapters(): string[] {
