@@ -81,7 +81,7 @@ function findMarkedLines(bytes: Buffer, markers: Marker[]): string[] {
     const start = bytes.lastIndexOf(NEWLINE, firstIndex) + 1;
     const newlineIndex = bytes.indexOf(NEWLINE, firstIndex);
     end = newlineIndex === -1 ? bytes.length : newlineIndex;
-    lines.push(bytes.toString('utf8', start, end));
+    lines.push(bytes.toString('latin1', start, end));
   }
 }
 
@@ -122,7 +122,7 @@ function readLongLine(
 function readText(descriptor: number, start: number, end: number): string {
   const buffer = Buffer.allocUnsafeSlow(end - start);
   const byteCount = readSync(descriptor, buffer, 0, buffer.length, start);
-  return buffer.toString('utf8', 0, byteCount);
+  return buffer.toString('latin1', 0, byteCount);
 }
 
 function readChunk(descriptor: number, request: ReadRequest): Chunk {

@@ -17,6 +17,8 @@ const isOversized = line => Buffer.byteLength(line) > MAX_LINE_BYTES;
 const isReturned = line =>
   !isOversized(line) && MARKERS.some(marker => line.includes(marker));
 
+const decodeLine = line => line && Buffer.from(line, 'latin1').toString();
+
 function readWholeFile(host, path, maxBytes) {
   const chunks = [];
   do {
@@ -31,8 +33,8 @@ function readWholeFile(host, path, maxBytes) {
     );
   } while (!chunks.at(-1).isEndOfFile);
   return {
-    lines: chunks.flatMap(chunk => chunk.lines),
-    unterminatedLine: chunks.at(-1).unterminatedLine,
+    lines: chunks.flatMap(chunk => chunk.lines).map(decodeLine),
+    unterminatedLine: decodeLine(chunks.at(-1).unterminatedLine),
     oversizedLineCount: chunks.reduce(
       (sum, chunk) => sum + chunk.oversizedLineCount,
       0,

@@ -21,7 +21,7 @@ export type ReadRequest = {
 };
 
 export type ReadResult = {
-  /** The marked lines in file order, decoded as UTF-8, without their newlines. */
+  /** The marked lines in file order, without their newlines, as Latin-1: one character per byte. */
   lines: string[];
   /** The offset after the last newline that was read, or `offset` if there was none. */
   nextOffset: number;

@@ -7,7 +7,7 @@ import {
   createCodexContext,
   readCodexRow,
 } from '../../domain/transcripts/codexRows';
-import { parseJsonObject } from '../../domain/transcripts/jsonFields';
+import { parseLatin1Row } from '../../domain/transcripts/jsonFields';
 import { recordReading } from '../../domain/transcripts/limitReadings';
 import {
   readStatusLineRow,
@@ -84,7 +84,7 @@ function recordLines(
   { lines, unterminatedLine }: ReadResult,
 ): void {
   function readLine(line: string): RowResult {
-    const row = parseJsonObject(line);
+    const row = parseLatin1Row(line);
     if (row === null) {
       return null;
     }

@@ -25,6 +25,26 @@ export function parseJsonObject(line: string): JsonObject | null {
   }
 }
 
+function decodeUtf8(latin1Text: string): string {
+  try {
+    // JavaScriptCore has no TextDecoder.
+    return decodeURIComponent(escape(latin1Text));
+  } catch {
+    return '';
+  }
+}
+
+/**
+ * Parses a line that has one character per byte, which is much faster than decoded text.
+ * Only an error row's message and a byte order mark are read beyond ASCII and need decoding.
+ */
+export function parseLatin1Row(line: string): JsonObject | null {
+  const row = parseJsonObject(line);
+  return row === null || row.isApiErrorMessage === true
+    ? parseJsonObject(decodeUtf8(line))
+    : row;
+}
+
 export function readId(value: unknown): string | null {
   return typeof value === 'string' && value !== '' ? value : null;
 }
