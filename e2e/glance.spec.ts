@@ -88,8 +88,8 @@ test('the control panel shows the published timeline', async ({ page }) => {
     page.getByRole('region', { name: 'Widget timeline' }).getByRole('listitem'),
   ).toHaveText([
     /Asleep/,
-    /4:26 PM: Stirring/,
-    /4:41 PM: Window reset/,
-    /5:11 PM: No window/,
+    /4:26\sPM: Stirring/,
+    /4:41\sPM: Window reset/,
+    /5:11\sPM: No window/,
   ]);
 });

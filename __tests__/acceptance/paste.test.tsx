@@ -23,7 +23,7 @@ test.each([
     ).toBeOnTheScreen();
     expect(screen.getByText('3:15 PM')).toBeOnTheScreen();
     expect(
-      screen.getByLabelText(/^This week, 18% used, Resets Mon 9:00 AM ·/),
+      screen.getByLabelText(/^This week, 18% used, Resets Mon 9:00\sAM ·/),
     ).toBeOnTheScreen();
   },
 );

@@ -94,3 +94,23 @@ test('a failed write shows an inline error and keeps the window', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
 });
+
+test('correcting the start in Edit moves the reset', async () => {
+  await renderApp('started', { time: '12:00' });
+  await press('Edit window');
+
+  await typeText('Started at', '10:30');
+  await press('Save');
+
+  expect(screen.getByText('3:30:00')).toBeOnTheScreen();
+});
+
+test('closing Edit after typing asks before it discards', async () => {
+  await renderApp('started');
+  await press('Edit window');
+  await typeText('Percent used', '55');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

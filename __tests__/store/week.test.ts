@@ -165,7 +165,7 @@ describe('alerts', () => {
 
     expect(getAlerts(app, 'reset')).toMatchObject([
       {
-        body: 'Window reset. Weekly limit reached until Mon 9:00 AM.',
+        body: 'Window reset. Weekly limit reached until Mon 9:00\u00a0AM.',
         hasStartAction: false,
       },
     ]);

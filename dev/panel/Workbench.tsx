@@ -8,6 +8,7 @@ import {
 import { SCENARIOS } from '../scenarios/scenarios';
 import { AlertsPanel } from './AlertsPanel';
 import { BillingPanel } from './BillingPanel';
+import { ClipboardPanel } from './ClipboardPanel';
 import { ClockPanel } from './ClockPanel';
 import { CompanionPanel } from './CompanionPanel';
 import { PanelSection, Select, type PanelProps } from './controls';
@@ -19,6 +20,7 @@ import './panel.css';
 
 const PANELS: ComponentType<PanelProps>[] = [
   ClockPanel,
+  ClipboardPanel,
   DevicePanel,
   AlertsPanel,
   BillingPanel,
@@ -62,16 +64,24 @@ export function Workbench() {
         <iframe ref={frameRef} title="Batnap" src={frameUrl} />
       </div>
       <div className="panel" onChange={refresh}>
-        <PanelSection title="Scenario">
-          <Select
-            label="Replace the data with"
-            value=""
-            options={['', ...Object.keys(SCENARIOS)]}
-            onChange={openScenario}
-          />
-        </PanelSection>
-        {preview &&
-          PANELS.map((Panel, index) => <Panel key={index} preview={preview} />)}
+        <header>
+          <h1>Batnap preview</h1>
+          <p>The app runs on a simulated phone, which these controls change.</p>
+        </header>
+        <div className="sections">
+          <PanelSection title="Scenario">
+            <Select
+              label="Replace the data with"
+              value=""
+              options={['', ...Object.keys(SCENARIOS)]}
+              onChange={openScenario}
+            />
+          </PanelSection>
+          {preview &&
+            PANELS.map((Panel, index) => (
+              <Panel key={index} preview={preview} />
+            ))}
+        </div>{' '}
       </div>
     </main>
   );

@@ -5,6 +5,8 @@ import {
   getUsageLevel,
   type UsageLevel,
 } from '../domain/usageWindow/percent';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import type { ColorName, Colors } from '../theme/colors';
 import { GUTTER, PILL_RADIUS } from '../theme/layout';
 import { useColors, useStyles } from '../theme/ThemeContext';
@@ -21,6 +23,8 @@ export type CaptionLine = [string, string?];
 
 type LimitMeterProps = {
   title: string;
+  /** Shown after the title, or last with large text. */
+  note?: string;
   /** Percent used, or null if unknown. */
   pct: number | null;
   /** Shows the percent with "~". */
@@ -33,6 +37,7 @@ type LimitMeterProps = {
 /** A row of a Card: a limit's name, percent, bar and captions. */
 export function LimitMeter({
   title,
+  note,
   pct,
   isEstimated,
   mark,
@@ -40,6 +45,8 @@ export function LimitMeter({
 }: LimitMeterProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isShortScreen = useIsShortScreen();
+  const { isLargeText } = useResponsiveLayout();
   const color = useColors()[LEVEL_COLORS[getUsageLevel(pct)]];
   const pctText =
     pct === null
@@ -49,18 +56,24 @@ export function LimitMeter({
     pct === null
       ? t('common.limit.spokenUnknown')
       : `${pctText} ${t('common.limit.used')}`;
+  const noteText = note !== undefined && (
+    <AppText variant="caption" color="textMuted" style={styles.note}>
+      {note}
+    </AppText>
+  );
   return (
     <View
       accessible
-      aria-label={[title, spokenPct, ...captions.flat(), mark?.label]
+      aria-label={[title, spokenPct, ...captions.flat(), note, mark?.label]
         .filter(Boolean)
         .join(', ')}
-      style={styles.meter}
+      style={[styles.meter, isShortScreen && styles.compact]}
     >
       <View style={styles.line}>
         <AppText variant="body" isBold>
           {title}
         </AppText>
+        {!isLargeText && noteText}
         <AppText variant="body" isBold isTabular>
           {pctText}
           {pct !== null && (
@@ -93,6 +106,7 @@ export function LimitMeter({
           )}
         </View>
       ))}
+      {isLargeText && noteText}
     </View>
   );
 }
@@ -100,13 +114,15 @@ export function LimitMeter({
 function createStyles(colors: Colors) {
   return StyleSheet.create({
     meter: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 14 },
+    compact: { gap: 6, paddingVertical: 10 },
     line: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',
       justifyContent: 'space-between',
-      columnGap: 12,
+      columnGap: 8,
     },
+    note: { flexGrow: 1 },
     unit: { fontWeight: '400' },
     track: {
       height: 8,

@@ -32,7 +32,7 @@ test('after the weekly reset the percents are unknown and the next reset is esti
 
   expect(
     screen.getByLabelText(
-      /^This week, percent unknown, Resets Mon 9:00 AM \(estimated\)/,
+      /^This week, percent unknown, Resets Mon 9:00\sAM \(estimated\)/,
     ),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Sonnet/)).toBeNull();
@@ -53,4 +53,12 @@ test('Start replaces a window saved from old text without a refusal', async () =
   await press('Start window');
 
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
+});
+
+test('the weekly percent shows its source and age', async () => {
+  await renderApp('active');
+
+  expect(
+    screen.getByLabelText(/^This week, 18% used, .*Pasted 12 min ago/),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { openTab, tapButton } from '../../browser/previewPage';
 import type { Shots } from '../Shot';
+import { createSettingsShot } from './settingsShots';
 
 const STATUS_SCENARIOS = [
   'sync-on',
@@ -15,28 +15,17 @@ const STATUS_SCENARIOS = [
   'sync-without-pro',
 ];
 
-async function showSyncSection(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await page
-    .getByRole('heading', { name: 'iCloud', exact: true })
-    .evaluate(heading => {
-      heading.style.scrollMarginTop = '140px';
-      heading.scrollIntoView();
-    });
-}
-
 export const SHOTS: Shots = {
   ...Object.fromEntries(
     STATUS_SCENARIOS.map(scenario => [
       scenario,
-      { scenario, prepare: showSyncSection },
+      createSettingsShot(scenario, 'iCloud'),
     ]),
   ),
-  'sync-locked': { scenario: 'fresh', prepare: showSyncSection },
   'sync-delete-failed': {
     scenario: 'sync-offline',
     prepare: async page => {
-      await showSyncSection(page);
+      await openTab(page, 'Settings');
       await tapButton(page, 'Delete iCloud data');
       await tapButton(page, 'Delete from iCloud');
     },

@@ -5,12 +5,14 @@ import { getWallDate } from './wallClock';
 
 export type TimeFormat = { timeZone: string; is24Hour: boolean };
 
-/** Formats `instant` as "3:15 PM" or "15:15". */
+/** Formats `instant` as "3:15 PM", with a no-break space, or as "15:15". */
 export function formatClockTime(
   instant: number,
   { timeZone, is24Hour }: TimeFormat,
 ): string {
-  return moment.tz(instant, timeZone).format(is24Hour ? 'HH:mm' : 'h:mm A');
+  return moment
+    .tz(instant, timeZone)
+    .format(is24Hour ? 'HH:mm' : 'h:mm\u00a0A');
 }
 
 /** Formats `instant` as "Mon 9:00 AM" or "Mon 09:00". */

@@ -15,6 +15,12 @@ export const home = {
     title: 'Window reset',
     description: 'You’re good to go. Tap Start with your first message.',
   },
+  kickoffSummary: '{{summary}} for {{projects}}',
+  otherAccount: {
+    reset: '{{name}} has reset.',
+    nearing: '{{name}} resets at {{time}}.',
+    show: 'Show',
+  },
   thisWindow: 'This window',
   almostUsedUp: 'Almost used up',
   limitReached: 'Limit reached',

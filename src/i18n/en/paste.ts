@@ -7,7 +7,7 @@ export const paste = {
   privacy: 'Batnap saves only the numbers, never the text.',
   error: {
     no_usage_found:
-      'Couldn’t find usage numbers — check you copied the whole panel.',
+      "Couldn't find usage numbers — check you copied the whole panel.",
     pct_out_of_range:
       'A percent in this text is outside 0 to 100. Copy the panel again.',
     text_too_long:

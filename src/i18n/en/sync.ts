@@ -2,7 +2,6 @@ export const sync = {
   title: 'iCloud',
   toggle: 'Sync with iCloud',
   toggleDescription: 'Windows, queue and history',
-  locked: 'Part of Batnap Pro',
   pausedWithoutPro: 'Paused until you restore Pro. Nothing was deleted.',
   footnote:
     'Your data is encrypted in your own iCloud. Alert settings, appearance and a running focus stay on this device.',

@@ -49,9 +49,8 @@ export const week = {
     removed: 'Plan removed',
   },
   settings: {
-    title: 'Planning',
     workdays: 'Pace on workdays only',
-    workdaysDescription: 'Spreads the week over Monday to Friday',
+    workdaysDescription: 'Counts Monday to Friday',
     footnote:
       'The mark on the weekly bar shows where an even pace would be by now.',
   },

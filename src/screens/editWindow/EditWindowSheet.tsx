@@ -20,7 +20,11 @@ import {
   editCurrentWindow,
 } from '../../store/usageWindow/windowThunks';
 import { PctField } from './PctField';
-import { WeekResetField, WindowResetField } from './ResetField';
+import {
+  WeekResetField,
+  WindowResetField,
+  WindowStartField,
+} from './ResetField';
 
 /** An untouched field, whose `text` is undefined, is valid and changes nothing. */
 function parsePctField(text: string | undefined): {
@@ -56,6 +60,10 @@ export function EditWindowSheet() {
     (weekResetsAt === undefined ||
       validateWeekReset(weekResetsAt, now) === null);
 
+  const hasUnsavedChanges = [end, pctText, weekResetsAt, weekPctText].some(
+    value => value !== undefined,
+  );
+
   function handleSave(): void {
     dispatch(
       editCurrentWindow({
@@ -73,6 +81,7 @@ export function EditWindowSheet() {
           ? 'usageWindow.edit.title'
           : 'usageWindow.edit.titleWithoutWindow',
       )}
+      hasUnsavedChanges={hasUnsavedChanges}
       footer={
         <Button
           label={t('common.save')}
@@ -91,6 +100,9 @@ export function EditWindowSheet() {
         }
       >
         <Card>
+          {usageWindow && (
+            <WindowStartField end={end ?? usageWindow.end} onChange={setEnd} />
+          )}
           <WindowResetField
             storedValue={usageWindow?.end ?? null}
             pickedValue={end}

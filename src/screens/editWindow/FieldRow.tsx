@@ -20,7 +20,7 @@ export function FieldRow({ label, error, children }: FieldRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  row: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 6 },
   line: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -6,7 +6,10 @@ import {
   findNearestOccurrence,
   getTimeOfDay,
 } from '../../domain/time/timeOfDay';
-import { validateEndTime } from '../../domain/usageWindow/windowEdits';
+import {
+  resolveStartTime,
+  validateEndTime,
+} from '../../domain/usageWindow/windowEdits';
 import { WINDOW_DURATION_MS } from '../../domain/usageWindow/windowState';
 import { validateWeekReset } from '../../domain/weeklyLimit/weekEdits';
 import { useAppSelector } from '../../hooks/useStore';
@@ -88,6 +91,39 @@ export function WindowResetField({ onChange, ...values }: ResetFieldProps) {
       error={error && t(`usageWindow.edit.${error}`)}
       onChange={handleChange}
     />
+  );
+}
+
+/** The window's start, which is always 5 hours before `end`. `onChange` receives the new end. */
+export function WindowStartField({
+  end,
+  onChange,
+}: {
+  end: number;
+  onChange: (end: number) => void;
+}) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { timeZone } = useAppSelector(selectTimeFormat);
+
+  function handleChange(value: number): void {
+    const start = resolveStartTime(
+      getTimeOfDay(value, timeZone),
+      now,
+      timeZone,
+    );
+    onChange(start + WINDOW_DURATION_MS);
+  }
+
+  return (
+    <FieldRow label={t('usageWindow.edit.started')} error={null}>
+      <TimePicker
+        mode="compact"
+        label={t('usageWindow.edit.startTime')}
+        value={end - WINDOW_DURATION_MS}
+        onChange={handleChange}
+      />
+    </FieldRow>
   );
 }
 

@@ -7,19 +7,28 @@ import type { BatPose } from '../../domain/usageWindow/windowState';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFaceId } from '../../store/pro/proSelectors';
+import { COLORS } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 
 const MIN_HEIGHT = 92;
+/** The light theme's warning color is a brown, which makes no glow. */
+const STIRRING_GLOW_COLOR = COLORS.dark.warning;
+
+type BatStageProps = {
+  pose: BatPose;
+  /** Fades the bat and removes its glow. */
+  isDimmed: boolean;
+};
 
 /** The bat and its glow. It takes the height that the rest of Home leaves, so it shrinks first. */
-export function BatStage({ pose }: { pose: BatPose }) {
+export function BatStage({ pose, isDimmed }: BatStageProps) {
   const colors = useColors();
   const { isWide } = useResponsiveLayout();
   const faceId = useAppSelector(selectFaceId);
   const [batWidth, setBatWidth] = useState(
     (MIN_HEIGHT * BAT_WIDTH) / BAT_HEIGHT,
   );
-  const glowColor = pose === 'stirring' ? colors.warning : colors.accent;
+  const glowColor = pose === 'stirring' ? STIRRING_GLOW_COLOR : colors.accent;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab measures 0.
@@ -37,18 +46,20 @@ export function BatStage({ pose }: { pose: BatPose }) {
       style={[styles.stage, isWide && styles.wideStage]}
       onLayout={handleLayout}
     >
-      <View style={styles.layer}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <RadialGradient id="batGlow">
-              <Stop offset={0} stopColor={glowColor} stopOpacity={0.2} />
-              <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#batGlow)" />
-        </Svg>
-      </View>
-      <View style={styles.layer}>
+      {!isDimmed && (
+        <View style={styles.layer}>
+          <Svg width={batWidth} height="100%">
+            <Defs>
+              <RadialGradient id="batGlow">
+                <Stop offset={0} stopColor={glowColor} stopOpacity={0.2} />
+                <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
+              </RadialGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill="url(#batGlow)" />
+          </Svg>
+        </View>
+      )}
+      <View style={[styles.layer, isDimmed && styles.dimmed]}>
         <Bat faceId={faceId} pose={pose} width={batWidth} />
       </View>
     </View>
@@ -58,6 +69,7 @@ export function BatStage({ pose }: { pose: BatPose }) {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: MIN_HEIGHT, maxHeight: 300 },
   wideStage: { maxHeight: 400 },
+  dimmed: { opacity: 0.45 },
   layer: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -2,23 +2,33 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** The text under the bat when there is nothing to count down to. */
 export function MessageHeadline({
   title,
   description,
+  descriptionLineCount,
 }: {
   title: string;
   description?: string;
+  /** Truncates a description that holds the user's own text. */
+  descriptionLineCount?: number;
 }) {
   return (
     <View style={[styles.headline, styles.message]}>
-      <AppText variant="display" role="heading" isCentered>
+      <AppText
+        variant="display"
+        role="heading"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+      >
         {title}
       </AppText>
       {description !== undefined && (
-        <AppText color="textMuted" isCentered>
+        <AppText
+          color="textMuted"
+          isCentered
+          numberOfLines={descriptionLineCount}
+        >
           {description}
         </AppText>
       )}
@@ -34,12 +44,12 @@ export function TimeCaption({ lead, time }: { lead: string; time: string }) {
   return (
     <AppText color="textMuted" isCentered>
       {lead}
-      <AppText isBold>{time.replace(/ /g, NO_BREAK_SPACE)}</AppText>
+      <AppText isBold>{time}</AppText>
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center', paddingBottom: 2 },
-  message: { gap: 8, paddingHorizontal: 24, paddingTop: 8, paddingBottom: 18 },
+  message: { gap: 6, paddingHorizontal: 16, paddingTop: 6, paddingBottom: 8 },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectQueuedItems } from '../../store/queue/queueSelectors';
@@ -9,42 +8,40 @@ import { sheetOpened } from '../../store/ui/uiSlice';
 import { openStartSheet } from '../../store/usageWindow/windowThunks';
 import { ActionTile } from './ActionTile';
 
-/** Start is the primary button if `isStartPrimary`, and otherwise one of the tiles. */
-export function HomeActions({ isStartPrimary }: { isStartPrimary: boolean }) {
+export function HomeActions({ hasStart }: { hasStart: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLargeText } = useResponsiveLayout();
   const queuedCount = useAppSelector(state => selectQueuedItems(state).length);
-  const startProps = {
-    label: t('home.start'),
-    onPress: () => dispatch(openStartSheet()),
-  };
   return (
-    <>
-      {isStartPrimary && <Button icon="play" {...startProps} />}
-      <View style={[styles.tiles, !isLargeText && styles.horizontal]}>
-        {!isStartPrimary && <ActionTile icon="play-outline" {...startProps} />}
+    <View style={[styles.tiles, !isLargeText && styles.horizontal]}>
+      {hasStart && (
         <ActionTile
-          icon="clipboard-outline"
-          label={t('home.pasteUsage')}
-          onPress={() => dispatch(sheetOpened({ name: 'pasteUsage' }))}
+          icon="play-outline"
+          label={t('home.start')}
+          onPress={() => dispatch(openStartSheet())}
         />
-        <ActionTile
-          icon="list-outline"
-          label={
-            queuedCount === 0
-              ? t('common.tabs.Queue')
-              : t('home.queueWithCount', { count: queuedCount })
-          }
-          onPress={() => dispatch(openTab('Queue'))}
-        />
-        <ActionTile
-          icon="timer-outline"
-          label={t('common.tabs.Focus')}
-          onPress={() => dispatch(openTab('Focus'))}
-        />
-      </View>
-    </>
+      )}
+      <ActionTile
+        icon="clipboard-outline"
+        label={t('home.pasteUsage')}
+        onPress={() => dispatch(sheetOpened({ name: 'pasteUsage' }))}
+      />
+      <ActionTile
+        icon="list-outline"
+        label={
+          queuedCount === 0
+            ? t('common.tabs.Queue')
+            : t('home.queueWithCount', { count: queuedCount })
+        }
+        onPress={() => dispatch(openTab('Queue'))}
+      />
+      <ActionTile
+        icon="timer-outline"
+        label={t('common.tabs.Focus')}
+        onPress={() => dispatch(openTab('Focus'))}
+      />
+    </View>
   );
 }
 

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CircleButton } from '../../components/CircleButton';
 import { NotificationsDeniedBanner } from '../../components/NotificationsDeniedBanner';
 import { Screen } from '../../components/Screen';
 import { POSE_BY_WINDOW_STATE } from '../../domain/usageWindow/windowState';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTimedSelector } from '../../hooks/useTimedSelector';
+import { copyKickoffAndStart } from '../../store/queue/kickoffThunks';
 import { selectQueuedItems } from '../../store/queue/queueSelectors';
 import { sheetOpened } from '../../store/ui/uiSlice';
 import {
@@ -20,12 +23,13 @@ import {
   selectUnendedWindow,
   selectWindowState,
 } from '../../store/usageWindow/windowSelectors';
+import { openStartSheet } from '../../store/usageWindow/windowThunks';
 import { PlanResetRow } from '../planReset/PlanResetRow';
 import { AccountTitle } from './AccountTitle';
 import { BatStage } from './BatStage';
 import { FocusChainCard } from './FocusChainCard';
 import { HomeActions } from './HomeActions';
-import { KickoffCard } from './KickoffCard';
+import { OtherAccountBanner } from './OtherAccountBanner';
 import { UsageCard } from './UsageCard';
 import { WeekHeadline } from './WeekHeadline';
 import { WindowHeadline } from './WindowHeadline';
@@ -36,6 +40,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isWide } = useResponsiveLayout();
+  const gap = useIsShortScreen() ? 8 : 12;
   const windowState = useTimedSelector(selectWindowState);
   const usageWindow = useTimedSelector(selectUnendedWindow);
   const isRunning = useTimedSelector(selectRunningWindow) !== null;
@@ -43,12 +48,15 @@ export function HomeScreen() {
   const hasModels = useTimedSelector(selectModelPercents).length > 0;
   const isWeeklyOnly = useAppSelector(selectIsWeeklyOnly);
   const hasWeek = week !== null || hasModels;
-  const isWeekLeading = week !== null && (week.pct === 100 || isWeeklyOnly);
+  const isWeekExhausted = week?.pct === 100;
+  const isWeekLeading = week !== null && (isWeekExhausted || isWeeklyOnly);
+  const pose = POSE_BY_WINDOW_STATE[windowState];
   const hasQueuedItems = useAppSelector(
     state => selectQueuedItems(state).length > 0,
   );
-  const hasKickoff = hasQueuedItems && !isRunning && week?.pct !== 100;
   const isWaitingForStart = !isRunning && !isWeekLeading;
+  const hasKickoff = isWaitingForStart && hasQueuedItems;
+  const isStartPrimary = isWaitingForStart && !hasQueuedItems;
 
   return (
     <Screen
@@ -76,9 +84,13 @@ export function HomeScreen() {
       }
     >
       <NotificationsDeniedBanner />
-      <View style={[styles.columns, isWide && styles.twoColumns]}>
+      <OtherAccountBanner />
+      <View style={[styles.columns, { gap }, isWide && styles.twoColumns]}>
         <View style={[styles.mascot, isWide && styles.column]}>
-          <BatStage pose={POSE_BY_WINDOW_STATE[windowState]} />
+          <BatStage
+            pose={pose}
+            isDimmed={isWeekExhausted && pose !== 'asleep'}
+          />
           {isWeekLeading ? (
             <WeekHeadline
               week={week}
@@ -92,12 +104,25 @@ export function HomeScreen() {
             />
           )}
         </View>
-        <View style={[styles.details, isWide && styles.column]}>
+        <View style={[{ gap }, isWide && styles.column]}>
+          {hasKickoff && (
+            <Button
+              label={t('queue.card.action')}
+              icon="copy-outline"
+              onPress={() => dispatch(copyKickoffAndStart())}
+            />
+          )}
+          {isStartPrimary && (
+            <Button
+              label={t('home.start')}
+              icon="play"
+              onPress={() => dispatch(openStartSheet())}
+            />
+          )}
           <UsageCard usageWindow={usageWindow} hasWeek={hasWeek} />
-          {hasKickoff && <KickoffCard />}
-          <HomeActions isStartPrimary={isWaitingForStart && !hasKickoff} />
+          <HomeActions hasStart={!isStartPrimary} />
           <FocusChainCard />
-          {isWaitingForStart && (
+          {isStartPrimary && (
             <Card>
               <PlanResetRow />
             </Card>
@@ -109,9 +134,8 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexGrow: 1, gap: 12 },
+  columns: { flexGrow: 1 },
   twoColumns: { flexDirection: 'row', gap: 32 },
   column: { flex: 1, justifyContent: 'center' },
   mascot: { flexGrow: 1, justifyContent: 'center' },
-  details: { gap: 12 },
 });

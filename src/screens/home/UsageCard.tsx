@@ -12,7 +12,7 @@ export function UsageCard({ usageWindow, hasWeek }: UsageCardProps) {
   return (
     <Card>
       {usageWindow && <WindowMeter usageWindow={usageWindow} />}
-      {hasWeek && <WeekMeter windowReadAt={usageWindow?.pctReadAt ?? null} />}
+      {hasWeek && <WeekMeter />}
     </Card>
   );
 }

@@ -24,14 +24,16 @@ function WeekCountdown({ end }: { end: number }) {
   if (remainingMs < DAY_MS) {
     return <Countdown end={end} />;
   }
+  const duration = formatDuration(remainingMs, t);
   return (
     <AppText
       role="timer"
+      aria-label={t('common.timeLeft', { duration })}
       variant="countdown"
       isTabular
       maxFontSizeMultiplier={1.3}
     >
-      {formatDuration(remainingMs, t)}
+      {duration}
     </AppText>
   );
 }

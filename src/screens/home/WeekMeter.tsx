@@ -22,8 +22,7 @@ function formatDailyPct(pct: number): string {
   return formatPct(pct < 1 ? pct : Math.round(pct));
 }
 
-/** The week's age is left out if it equals `windowReadAt`, which the window's meter shows. */
-export function WeekMeter({ windowReadAt }: { windowReadAt: number | null }) {
+export function WeekMeter() {
   const { t } = useTranslation();
   const now = useNow();
   const timeFormat = useAppSelector(selectTimeFormat);
@@ -62,7 +61,7 @@ export function WeekMeter({ windowReadAt }: { windowReadAt: number | null }) {
 
   function getPaceCaption(): string | undefined {
     if (pct === null || pct === 100) {
-      return pct === 100 ? t('home.limitReached') : undefined;
+      return undefined;
     }
     if (pace === null || pace.dailyPct === null) {
       return t('week.totalLeft', { pct: formatPct(100 - pct) });
@@ -81,22 +80,22 @@ export function WeekMeter({ windowReadAt }: { windowReadAt: number | null }) {
     )
     .join(' · ');
   const reading = pct === null ? models[0] : weeklyLimit;
-  const origin =
-    reading && reading.readAt !== windowReadAt
-      ? t(`home.source.${reading.source}`, {
-          age: formatAge(reading.readAt, now, t),
-        })
-      : undefined;
-  const captions: CaptionLine[] = [[getResetCaption(), getPaceCaption()]];
+  const origin = reading
+    ? t(`home.source.${reading.source}`, {
+        age: formatAge(reading.readAt, now, t),
+      })
+    : undefined;
+  const captions: CaptionLine[] = [[getResetCaption(), origin]];
   if (modelCaption !== '') {
-    captions.push([modelCaption, origin]);
-  } else if (pct === null || origin !== undefined) {
-    captions.push([origin ?? t('week.newWeek')]);
+    captions.push([modelCaption]);
+  } else if (pct === null) {
+    captions.push([t('week.newWeek')]);
   }
 
   return (
     <LimitMeter
       title={t('week.title')}
+      note={getPaceCaption()}
       pct={pct}
       mark={
         pace && {

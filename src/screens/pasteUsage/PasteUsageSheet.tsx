@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Sheet } from '../../components/sheet/Sheet';
-import { TextField } from '../../components/TextField';
 import {
   isSessionUnused,
   type LimitReading,
@@ -22,13 +21,11 @@ import { WindowResetField } from '../editWindow/ResetField';
 import { AccountBadge } from './AccountBadge';
 import { PasteHelp } from './PasteHelp';
 import { ReadingPreview } from './ReadingPreview';
+import { UsageTextArea } from './UsageTextArea';
 import { usePastedText } from './usePastedText';
 
 /** Changes no window, and unlike null does not suggest a plan without a session limit. */
 const SKIPPED_SESSION: LimitReading = { pct: null, resetsAt: null };
-
-/** A longer insertion is a paste, after which the keyboard would only hide the preview. */
-const MAX_TYPED_LENGTH = 20;
 
 export function PasteUsageSheet({
   text: initialText = '',
@@ -62,13 +59,6 @@ export function PasteUsageSheet({
     !isWeekOld &&
     (reading.weekly !== null || reading.models.length > 0);
   const canSaveWeeklyOnly = hasCurrentWeek && (isOld || isEndMissing);
-
-  function handleChangeText(nextText: string): void {
-    if (nextText.length - text.length > MAX_TYPED_LENGTH) {
-      Keyboard.dismiss();
-    }
-    changeText(nextText);
-  }
 
   function handleReadClipboard(): void {
     Keyboard.dismiss();
@@ -111,20 +101,13 @@ export function PasteUsageSheet({
     <Sheet
       title={t('paste.title')}
       headerAccessory={<AccountBadge />}
+      hasUnsavedChanges={text.trim() !== ''}
       footer={footer}
     >
-      <TextField
-        label={t('paste.textLabel')}
-        isLabelHidden
-        placeholder={t('paste.placeholder')}
-        multiline
-        autoCapitalize="none"
-        autoCorrect={false}
-        spellCheck={false}
-        value={text}
-        onChangeText={handleChangeText}
+      <UsageTextArea
+        text={text}
         error={error && t(`paste.error.${error}`)}
-        style={styles.textArea}
+        onChangeText={changeText}
       />
       <Button
         label={t('paste.readClipboard')}
@@ -169,12 +152,3 @@ export function PasteUsageSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  textArea: {
-    height: 120,
-    fontSize: 13,
-    lineHeight: 18,
-    textAlignVertical: 'top',
-  },
-});

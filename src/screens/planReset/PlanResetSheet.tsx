@@ -42,7 +42,8 @@ export function PlanResetSheet() {
     useAppSelector(state => selectResetPlan(state, now)),
   );
   const { hour, minute, weekdays } = savedPlan ?? DEFAULT_CHOICE;
-  const [choice, setChoice] = useState<PlanChoice>({ hour, minute, weekdays });
+  const [editedChoice, setChoice] = useState<PlanChoice | null>(null);
+  const choice = editedChoice ?? { hour, minute, weekdays };
   const [{ remindAt, resetsAt }] = getPlanReminders(
     createPlanSchedule(choice, now, timeZone),
     now,
@@ -56,6 +57,7 @@ export function PlanResetSheet() {
   return (
     <Sheet
       title={t('week.plan.title')}
+      hasUnsavedChanges={editedChoice !== null}
       footer={
         <Button
           label={t('week.plan.save')}

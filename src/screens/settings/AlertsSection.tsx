@@ -6,16 +6,15 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { sendTestAlert } from '../../store/alerts/alertThunks';
-import { selectIsPro } from '../../store/pro/proSlice';
 import { requirePro } from '../../store/pro/requirePro';
 import { selectDeviceSettings } from '../../store/settings/settingsSelectors';
 import { changeDeviceSettings } from '../../store/settings/settingsThunks';
+import { ProSwitchRow } from './ProSwitchRow';
 
 export function AlertsSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectDeviceSettings);
-  const isPro = useAppSelector(selectIsPro);
   return (
     <Section title={t('settings.alerts.title')}>
       <NotificationsDeniedBanner />
@@ -43,15 +42,11 @@ export function AlertsSection() {
             dispatch(changeDeviceSettings({ weeklyAlert }))
           }
         />
-        <SwitchRow
+        <ProSwitchRow
           icon="flame-outline"
           label={t('settings.alerts.burnAlert')}
-          description={t(
-            isPro
-              ? 'settings.alerts.burnAlertDescription'
-              : 'settings.alerts.burnAlertLocked',
-          )}
-          isOn={isPro && settings.burnAlert}
+          description={t('settings.alerts.burnAlertDescription')}
+          isOn={settings.burnAlert}
           onChange={burnAlert =>
             dispatch(requirePro(changeDeviceSettings({ burnAlert })))
           }

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { InlineMessage } from '../../components/InlineMessage';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmationPrompt } from '../../components/sheet/ConfirmationPrompt';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -9,7 +7,6 @@ import {
   cloudDeletionRequested,
   deleteProblemDismissed,
 } from '../../store/sync/syncSlice';
-import { GUTTER } from '../../theme/layout';
 
 export function DeleteCloudDataRow() {
   const { t } = useTranslation();
@@ -34,29 +31,17 @@ export function DeleteCloudDataRow() {
     );
   }
   return (
-    <View>
-      {problem !== null && (
-        <View style={styles.error}>
-          <InlineMessage
-            tone="error"
-            message={t('sync.delete.failed', {
-              reason: t(`sync.problem.${problem}.title`),
-            })}
-          />
-        </View>
-      )}
-      <ConfirmationPrompt
-        title={t('sync.delete.title')}
-        description={t('sync.delete.description')}
-        confirmLabel={t('sync.delete.confirm')}
-        isBusy={isDeleting}
-        onConfirm={() => dispatch(cloudDeletionRequested())}
-        onCancel={closePrompt}
-      />
-    </View>
+    <ConfirmationPrompt
+      title={t('sync.delete.title')}
+      description={t('sync.delete.description')}
+      confirmLabel={t('sync.delete.confirm')}
+      error={
+        problem &&
+        t('sync.delete.failed', { reason: t(`sync.problem.${problem}.title`) })
+      }
+      isBusy={isDeleting}
+      onConfirm={() => dispatch(cloudDeletionRequested())}
+      onCancel={closePrompt}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingHorizontal: GUTTER - 4, paddingTop: GUTTER },
-});

@@ -50,13 +50,6 @@ export function ProSection() {
           }
         />
         <ListRow
-          icon="color-palette-outline"
-          label={t('faces.title')}
-          value={t(`faces.names.${faceId}`)}
-          hasDisclosure
-          onPress={() => dispatch(sheetOpened({ name: 'faces' }))}
-        />
-        <ListRow
           icon="people-outline"
           label={t('accounts.title')}
           value={isPro ? String(accountCount) : t('pro.badge')}

@@ -16,6 +16,7 @@ import {
 } from '../../store/sync/syncSlice';
 import { setSyncOn } from '../../store/sync/syncThunks';
 import { DeleteCloudDataRow } from './DeleteCloudDataRow';
+import { ProSwitchRow } from './ProSwitchRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 export function SyncSection() {
@@ -27,15 +28,18 @@ export function SyncSection() {
   const problem = useAppSelector(state => state.sync.problem);
   const { userId } = useAppSelector(selectSyncState);
   const isPaused = problem === 'different_user' || problem === 'cloud_deleted';
-  const lockedDescription = t(isOn ? 'sync.pausedWithoutPro' : 'sync.locked');
+  // Without Pro, sync that was left on can still be turned off.
+  const ToggleRow = isPro || isOn ? SwitchRow : ProSwitchRow;
 
   return (
     <Section title={t('sync.title')} footnote={t('sync.footnote')}>
       <Card>
-        <SwitchRow
-          icon={isPro ? 'cloud-outline' : 'lock-closed-outline'}
+        <ToggleRow
+          icon="cloud-outline"
           label={t('sync.toggle')}
-          description={isPro ? t('sync.toggleDescription') : lockedDescription}
+          description={t(
+            isOn && !isPro ? 'sync.pausedWithoutPro' : 'sync.toggleDescription',
+          )}
           isOn={isOn}
           onChange={syncOn => dispatch(setSyncOn(syncOn))}
         />

@@ -65,8 +65,13 @@ export function StartSheet() {
           onChange={handlePickerChange}
         />
       </Card>
-      <View style={styles.presets}>
+      <View
+        role="radiogroup"
+        aria-label={t('usageWindow.start.presets')}
+        style={styles.presets}
+      >
         <Chip
+          role="radio"
           label={t('usageWindow.start.now')}
           isSelected={pickedStart === null}
           onPress={() => setPickedStart(null)}
@@ -74,6 +79,7 @@ export function StartSheet() {
         {PRESET_OFFSETS_MS.map(offsetMs => (
           <Chip
             key={offsetMs}
+            role="radio"
             label={t('usageWindow.start.ago', {
               duration: formatDuration(offsetMs, t),
             })}

@@ -6,18 +6,20 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSettings } from '../../store/settings/settingsSelectors';
 import { changeSettings } from '../../store/settings/settingsThunks';
 import { PlanResetRow } from '../planReset/PlanResetRow';
+import { PricesRow } from './PricesRow';
 
-export function WeekSection() {
+export function UsageSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   return (
     <Section
-      title={t('week.settings.title')}
+      title={t('settings.usage.title')}
       footnote={t('week.settings.footnote')}
     >
       <Card>
         <PlanResetRow />
+        <PricesRow />
         <SwitchRow
           icon="briefcase-outline"
           label={t('week.settings.workdays')}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUserPriceCount } from '../../store/analytics/analyticsSelectors';
 import { openPricesSheet } from '../../store/analytics/priceThunks';
 import { selectIsPro } from '../../store/pro/proSlice';
 
-export function AnalyticsSection() {
+export function PricesRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
@@ -17,16 +15,12 @@ export function AnalyticsSection() {
       ? t('analytics.settings.default')
       : t('analytics.settings.changed', { count });
   return (
-    <Section title={t('common.tabs.Analytics')}>
-      <Card>
-        <ListRow
-          icon="pricetags-outline"
-          label={t('analytics.prices.title')}
-          value={isPro ? status : t('analytics.settings.pro')}
-          hasDisclosure
-          onPress={() => dispatch(openPricesSheet())}
-        />
-      </Card>
-    </Section>
+    <ListRow
+      icon="pricetags-outline"
+      label={t('analytics.prices.title')}
+      value={isPro ? status : t('analytics.settings.pro')}
+      hasDisclosure
+      onPress={() => dispatch(openPricesSheet())}
+    />
   );
 }
