@@ -13,7 +13,7 @@ test('accepts existing assets and system symbols', () => {
 
 test('reports a published image name whose image set has no file', () => {
   const remainingPaths = iosPaths.filter(
-    iosPath => !iosPath.endsWith('bat-zar-awake@3x.png'),
+    iosPath => !iosPath.includes('/bat-zar-awake@'),
   );
 
   expect(findMissingAssets(remainingPaths, [])).toEqual([
