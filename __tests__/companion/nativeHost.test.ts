@@ -18,7 +18,7 @@ test('Swift handles exactly the requests that the core sends', () => {
 });
 
 test('Swift exports exactly the members of NativeHost', () => {
-  const memberPattern = /^ {2}(\w+)[(:]/gm;
+  const memberPattern = /^ {2}(\w+)(?:\(|: string;)/gm;
   const members = [
     ...readMatches('src/companion/native/NativeHost.ts', memberPattern),
     ...readMatches('src/companion/scanner/TranscriptHost.ts', /^ {2}(\w+)\(/gm),

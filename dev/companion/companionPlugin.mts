@@ -2,11 +2,8 @@ import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
-import {
-  COMPANION_ENDPOINT,
-  type MacReply,
-  type MacRequest,
-} from './previewProtocol';
+import { COMPANION_ENDPOINT } from './companionEndpoint.mjs';
+import type { MacReply, MacRequest } from './previewProtocol';
 import type { PreviewMac, startPreviewMac } from './startPreviewMac';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];

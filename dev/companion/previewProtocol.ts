@@ -3,8 +3,6 @@ import type { PanelModel } from '../../src/companion/panel/panelSchema';
 import type { TimeFormat } from '../../src/domain/time/formatTime';
 import type { PushedRecord } from '../../src/services/SyncStore';
 
-export const COMPANION_ENDPOINT = '/__companion';
-
 /** One exchange with the assistant, and the percents that its status line then reports. */
 export type SampleMessage = { windowPct: number; weekPct: number };
 

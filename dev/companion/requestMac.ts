@@ -2,11 +2,8 @@ import { syncRequested } from '../../src/store/sync/syncSlice';
 import { createBrowserHost } from '../createBrowserHost';
 import { createFakeSyncStore } from '../fakes/createFakeSyncStore';
 import type { Preview } from '../startPreview';
-import {
-  COMPANION_ENDPOINT,
-  type MacReply,
-  type MacRequest,
-} from './previewProtocol';
+import { COMPANION_ENDPOINT } from './companionEndpoint.mjs';
+import type { MacReply, MacRequest } from './previewProtocol';
 
 /** It is stored with the default device, so applying a scenario starts a new Mac. */
 const MAC_ID_KEY = 'phone/macId';

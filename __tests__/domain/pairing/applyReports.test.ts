@@ -203,6 +203,23 @@ describe('a discarded window', () => {
   });
 });
 
+test('a window that another reading replaced returns with a newer reading', () => {
+  const readings = [
+    buildExact('14:00', '11:00'),
+    buildExact('16:20', '11:20'),
+    buildExact('14:00', '11:40'),
+  ];
+
+  const tables = readings.reduce(
+    (current, reading) => applyWindow(current, reading, reading.readAt),
+    buildTables(),
+  );
+
+  expect(getWindows(tables).filter(({ end }) => end > NOW)).toMatchObject([
+    { end: parseTime('14:00') },
+  ]);
+});
+
 test('a scaled percent never lowers a pasted one', () => {
   const tables = buildTables(
     buildPastedWindow(parseTime('14:00'), 60, parseTime('11:00')),

@@ -33,7 +33,7 @@ function chainSteps(tables: Tables, steps: Step[], now: number): Edit[] {
 
 function applyWeek(
   tables: Tables,
-  { accountId, week }: DirectoryReport,
+  { accountId, week, windows }: DirectoryReport,
   now: number,
 ): Edit[] {
   const stored = tables.weeklyLimits[accountId];
@@ -45,7 +45,7 @@ function applyWeek(
     tables,
     week,
     { accountId, source: 'desktop', readAt: week.readAt },
-    false,
+    Boolean(stored?.isWeeklyOnly) && windows.length === 0,
   );
 }
 

@@ -38,6 +38,9 @@ function isDiscarded(
   accountId: string,
   reported: ReportedWindow,
 ): boolean {
+  // A window that another reading replaced, as after a change of login, was not discarded.
+  const latest = getLatestWindow(tables.usageWindows, accountId);
+  const replacedUntil = latest?.source === 'desktop' ? latest.end : 0;
   return (
     findWindow(tables, accountId, reported) === undefined &&
     Object.values(tables.usageWindows).some(
@@ -47,7 +50,9 @@ function isDiscarded(
         isSameWindow(row, reported) &&
         (reported.isEstimate ||
           reported.readAt <= row.deletedAt ||
-          (row.source === 'desktop' && row.endBasis === 'exact')),
+          (row.source === 'desktop' &&
+            row.endBasis === 'exact' &&
+            row.deletedAt >= replacedUntil)),
     )
   );
 }
