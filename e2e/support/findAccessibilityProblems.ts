@@ -34,7 +34,11 @@ function inspectPage(minTargetSize) {
     if (getName(element) === '') {
       report(element, `has no name: ${element.cloneNode().outerHTML}`);
     }
-    if (Math.min(offsetWidth, offsetHeight) < minTargetSize) {
+    // The time input stands in for the system's picker, whose size iOS sets.
+    if (
+      Math.min(offsetWidth, offsetHeight) < minTargetSize &&
+      !element.matches('.time-picker')
+    ) {
       report(element, `is only ${offsetWidth}x${offsetHeight}`);
     }
   }

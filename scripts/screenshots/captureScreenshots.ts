@@ -43,19 +43,19 @@ function parseOptions(): Options {
   return optionsSchema.parse(values);
 }
 
-/** Returns a shot of Home for each scenario. */
-function createScenarioShots(): Shots {
-  return Object.fromEntries(
-    Object.keys(SCENARIOS).map(scenario => [`home-${scenario}`, { scenario }]),
-  );
+/** Adds a shot of Home for each scenario that has no shot under its own name. */
+function addScenarioShots(shots: Shots): Shots {
+  const homeShots = Object.keys(SCENARIOS)
+    .filter(scenario => !(scenario in shots))
+    .map(scenario => [`home-${scenario}`, { scenario }]);
+  return { ...Object.fromEntries(homeShots), ...shots };
 }
 
 function createJobs({ filter, device, theme }: Options): Job[] {
   const deviceNames = device.includes('all') ? DEVICE_NAMES : device;
-  const shots = Object.entries({
-    ...createScenarioShots(),
-    ...loadShots(),
-  }).filter(([name]) => new RegExp(filter).test(name));
+  const shots = Object.entries(addScenarioShots(loadShots())).filter(([name]) =>
+    new RegExp(filter).test(name),
+  );
   return deviceNames.flatMap(deviceName =>
     shots.map(([name, shot]) => ({ name, shot, deviceName, themes: theme })),
   );

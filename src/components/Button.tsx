@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import type { ColorName, Colors } from '../theme/colors';
 import { BUTTON_HEIGHT, GUTTER } from '../theme/layout';
 import { useColors, useStyles } from '../theme/ThemeContext';
@@ -24,6 +25,7 @@ type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Left out when text is large, where the label needs the width. */
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -41,6 +43,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles(createStyles);
   const colors = useColors();
+  const { isLargeText } = useResponsiveLayout();
   const color = LABEL_COLORS[variant];
   return (
     <SpringPressable
@@ -53,7 +56,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={color} />
+        icon && !isLargeText && <Icon name={icon} size={18} color={color} />
       )}
       <AppText variant="body" color={color} isBold isCentered>
         {label}

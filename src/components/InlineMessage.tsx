@@ -16,17 +16,20 @@ export const TONE_APPEARANCE: Record<
   info: { icon: 'information-circle-outline', color: 'textMuted' },
 };
 
-/** One line of feedback beside the control that caused it. VoiceOver reads an error when it appears. */
+/** One line of feedback beside the control that caused it. */
 export function InlineMessage({
   tone,
   message,
+  isAnnounced = tone === 'error',
 }: {
   tone: MessageTone;
   message: string;
+  /** Has VoiceOver read the message when it appears. */
+  isAnnounced?: boolean;
 }) {
   const { icon, color } = TONE_APPEARANCE[tone];
   const isError = tone === 'error';
-  useAnnouncement(isError ? message : null);
+  useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View

@@ -38,7 +38,12 @@ test('with 2,000 items a tick renders its checkbox, its group header and the Com
 
   expect(
     componentNames.filter(name => name && !PRIMITIVE_PATTERN.test(name)),
-  ).toEqual(['QueueGroupHeader', 'QueueCheckbox', 'ComposeButton']);
+  ).toEqual([
+    'QueueGroupHeader',
+    'QueueCheckbox',
+    'SelectionIcon',
+    'ComposeButton',
+  ]);
 });
 
 test('a row moves down by an accessibility action', async () => {

@@ -37,6 +37,14 @@ export const SHOTS: Shots = {
     scenario: 'analytics-limit-reached',
     prepare: page => scrollToText(page, 'Cost by model'),
   },
+  'analytics-long-name': {
+    scenario: 'pro-three-accounts',
+    prepare: async page => {
+      await tapButton(page, /^Switch account/);
+      await page.getByRole('radio', { name: 'Northwind' }).click();
+      await openAnalytics(page);
+    },
+  },
   'analytics-history': {
     scenario: 'analytics-runs-out',
     prepare: page => scrollToText(page, 'Recent windows'),

@@ -17,7 +17,7 @@ import {
   unsavedChangesReported,
 } from '../../store/ui/uiSlice';
 import type { Colors } from '../../theme/colors';
-import { GUTTER } from '../../theme/layout';
+import { getFadeShadow, GUTTER } from '../../theme/layout';
 import { useStyles } from '../../theme/ThemeContext';
 import { Card } from '../Card';
 import { ConfirmationPrompt } from './ConfirmationPrompt';
@@ -139,6 +139,11 @@ function createStyles(colors: Colors) {
       backgroundColor: colors.background,
     },
     header: { top: 0 },
-    footer: { bottom: 0, gap: 8, paddingHorizontal: GUTTER, paddingTop: 12 },
+    footer: {
+      bottom: 0,
+      gap: 8,
+      paddingHorizontal: GUTTER,
+      boxShadow: getFadeShadow(colors.background),
+    },
   });
 }

@@ -24,6 +24,7 @@ import {
 } from './SheetPresentationContext';
 
 const MAX_SHEET_WIDTH = 600;
+const TOP_MARGIN = 8;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 type SheetModalProps = PropsWithChildren<
@@ -45,7 +46,7 @@ export function SheetModal({
 }: SheetModalProps) {
   const styles = useStyles(createStyles);
   const { topInset } = useResponsiveLayout();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const hasUnsavedChanges = useAppSelector(state => state.ui.hasUnsavedChanges);
   const isAskingToDiscard = useAppSelector(
     state => state.ui.pendingExit !== null,
@@ -82,7 +83,9 @@ export function SheetModal({
       enablePanDownToClose={!hasUnsavedChanges}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
-      topInset={topInset + 8}
+      topInset={topInset + TOP_MARGIN}
+      // After a rotation or a resize the library ignores a move to position 0, so the sheet stops 1 point short.
+      maxDynamicContentSize={height - topInset - TOP_MARGIN - 1}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       backgroundComponent={SheetBackground}

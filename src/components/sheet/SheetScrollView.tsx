@@ -13,7 +13,7 @@ import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { GUTTER } from '../../theme/layout';
 import { SHEET_HEADER_HEIGHT } from './SheetHeader';
 
-const FIELD_MARGIN = 8;
+const CONTENT_TOP = SHEET_HEADER_HEIGHT + 4;
 
 type FieldRef = RefObject<View | null>;
 
@@ -51,8 +51,8 @@ export function SheetScrollView({
       (_left, fieldTop, _width, fieldHeight) => {
         const { offset, height } = viewport.current;
         const minOffset =
-          fieldTop + fieldHeight + FIELD_MARGIN + footerHeight - height;
-        const maxOffset = fieldTop - FIELD_MARGIN - SHEET_HEADER_HEIGHT;
+          fieldTop + fieldHeight + GUTTER + footerHeight - height;
+        const maxOffset = fieldTop - CONTENT_TOP;
         // A field that is taller than the visible area shows its top.
         const y = Math.max(0, Math.min(Math.max(offset, minOffset), maxOffset));
         if (y !== offset) {
@@ -82,7 +82,7 @@ export function SheetScrollView({
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, { paddingBottom: footerHeight + 4 }]}
+        style={[styles.content, { paddingBottom: footerHeight + GUTTER }]}
       >
         <FocusedFieldContext value={setFocusedField}>
           {children}
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   content: {
     gap: 12,
     paddingHorizontal: GUTTER,
-    paddingTop: SHEET_HEADER_HEIGHT + 4,
+    paddingTop: CONTENT_TOP,
   },
 });

@@ -23,7 +23,7 @@ export const pro = {
     },
     cost: {
       title: 'Cost per model',
-      description: 'Costs need the Mac companion',
+      description: 'At API prices. Needs the Mac companion',
     },
   },
   buy: 'Buy for {{price}}',

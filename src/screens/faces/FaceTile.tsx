@@ -22,7 +22,7 @@ export function FaceTile({ faceId, pose }: Omit<BatProps, 'width'>) {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const { isWide } = useResponsiveLayout();
+  const { isWide, isLargeText } = useResponsiveLayout();
   const isSelected = useAppSelector(state => selectFaceId(state) === faceId);
   const isLocked = useAppSelector(state => selectIsFaceLocked(state, faceId));
   const batRef = useRef<LiveBatHandle>(null);
@@ -52,10 +52,12 @@ export function FaceTile({ faceId, pose }: Omit<BatProps, 'width'>) {
         {isSelected && <Icon name="checkmark-circle" color="text" />}
         {isLocked && (
           <View style={styles.badge}>
-            <Icon name="lock-closed" size={12} color="textMuted" />
-            <AppText variant="caption" color="textMuted">
-              {t('pro.badge')}
-            </AppText>
+            <Icon name="lock-closed" size={14} color="textMuted" />
+            {!isLargeText && (
+              <AppText variant="caption" color="textMuted">
+                {t('pro.badge')}
+              </AppText>
+            )}
           </View>
         )}
       </View>

@@ -106,7 +106,7 @@ function LinkOption({ item }: { item: QueueItem | null }) {
 
 function createStyles(colors: Colors) {
   return StyleSheet.create({
-    list: { paddingVertical: 4 },
+    list: { paddingTop: 4, paddingBottom: GUTTER },
     option: {
       minHeight: BUTTON_HEIGHT,
       flexDirection: 'row',

@@ -18,12 +18,19 @@ export function BillingOutcomeMessage({ operation, result }: BillingOutcome) {
         />
       );
     case 'owned':
-      return <InlineMessage tone="success" message={t('pro.outcome.owned')} />;
+      return (
+        <InlineMessage
+          tone="success"
+          isAnnounced
+          message={t('pro.outcome.owned')}
+        />
+      );
     case 'pending':
     case 'notOwned':
       return (
         <InlineMessage
           tone="info"
+          isAnnounced
           message={t(`pro.outcome.${result.status}`)}
         />
       );

@@ -49,6 +49,12 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
     dispatch(deleteItem(itemId));
   }
 
+  const discardChip = isDraftRestored && (
+    <Chip
+      label={t('queue.form.discardDraft')}
+      onPress={() => dispatch(discardDraft(draftId))}
+    />
+  );
   const saveButton = <Button label={t('common.save')} onPress={handleSave} />;
   const secondaryButton =
     original === null ? (
@@ -70,14 +76,7 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
       title={t(
         original === null ? 'queue.form.addTitle' : 'queue.form.editTitle',
       )}
-      headerAccessory={
-        isDraftRestored && (
-          <Chip
-            label={t('queue.form.discardDraft')}
-            onPress={() => dispatch(discardDraft(draftId))}
-          />
-        )
-      }
+      headerAccessory={!isLargeText && discardChip}
       // With large text and the keyboard, two pinned buttons would leave no room for a field.
       footer={
         isLargeText ? (
@@ -102,6 +101,7 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
       />
       <ProjectFields form={form} />
       {isLargeText && secondaryButton}
+      {isLargeText && discardChip}
     </Sheet>
   );
 }

@@ -75,7 +75,7 @@ function SentBatchHeader({ batch: { sentAt, items } }: { batch: SentBatch }) {
         {t('queue.sent.age', { age })}
       </AppText>
       {items.length > 1 && (
-        <>
+        <View style={styles.actions}>
           <TextButton
             label={t('queue.actions.copyAll')}
             onPress={() =>
@@ -86,7 +86,7 @@ function SentBatchHeader({ batch: { sentAt, items } }: { batch: SentBatch }) {
             label={t('queue.actions.requeueAll')}
             onPress={() => dispatch(requeueItems(items))}
           />
-        </>
+        </View>
       )}
     </View>
   );
