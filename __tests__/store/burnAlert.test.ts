@@ -54,7 +54,7 @@ test('the alert comes 15 minutes before the predicted exhaustion', async () => {
   expect(app.getPendingAlerts().filter(isBurnAlert)).toMatchObject([
     {
       fireAt: parseTime('13:45'),
-      body: 'At this pace you hit the limit around 2:00 PM, 30 min before the reset.',
+      body: 'At this pace you hit the limit around 2:00\u00a0PM, 30 min before the reset.',
     },
   ]);
 });

@@ -11,6 +11,7 @@ test('only the store’s answers and their keychain copy can turn Pro on', () =>
     );
 
   expect(writerPaths.sort()).toEqual([
+    'companion/createProGate.ts',
     'store/pro/entitlementListeners.ts',
     'store/pro/proSlice.ts',
     'store/pro/proThunks.ts',

@@ -225,7 +225,7 @@ describe('alerts', () => {
 
     expect(getFocusAlerts(app)[0]).toMatchObject({
       fireAt: parseTime('10:32'),
-      body: 'Take a break until 10:37 AM.',
+      body: 'Take a break until 10:37\u00a0AM.',
     });
   });
 

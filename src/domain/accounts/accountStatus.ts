@@ -41,7 +41,6 @@ export function getAccountStatus(
     return {
       ...status,
       availability: 'weekExhausted',
-      pose: 'asleep',
       resetsAt: week.resetsAt && Math.max(week.resetsAt, exhaustedWindowEnd),
     };
   }
