@@ -1,7 +1,11 @@
 import { panelModelSchema } from '../../src/companion/panel/panelSchema';
 import { launchMac } from '../../test/macFixture';
-import { createTemporaryDirectory } from '../../test/scannerFixture';
+import {
+  CLAUDE_FILE,
+  createTemporaryDirectory,
+} from '../../test/scannerFixture';
 import { parseTime } from '../../test/time';
+import { buildAssistantRow } from '../../test/transcriptRows';
 
 describe('the panel', () => {
   test('shows an estimated window without a percent from a transcript alone', async () => {
@@ -10,7 +14,7 @@ describe('the panel', () => {
     await mac.sendMessage('12:07');
 
     expect(mac.getHero()).toMatchObject({
-      caption: 'Resets around 5:00 PM',
+      caption: 'Resets around 5:00\u00a0PM',
       countdownEnd: parseTime('17:00'),
     });
     expect(mac.getRow('This window')).toMatchObject({
@@ -46,7 +50,7 @@ describe('the panel', () => {
 
     expect(mac.getRow('Burn rate')).toMatchObject({
       value: '40% an hour',
-      caption: 'Runs out around 2:00 PM',
+      caption: 'Runs out around 2:00\u00a0PM',
     });
   });
 
@@ -67,7 +71,7 @@ describe('the panel', () => {
     await mac.sendMessage('12:00', { pct: 20, weekPct: 100 });
 
     expect(mac.getHero().caption).toBe(
-      'Weekly limit reached until Mon 9:00 AM',
+      'Weekly limit reached until Mon 9:00\u00a0AM',
     );
   });
 
@@ -177,7 +181,7 @@ describe('Pro', () => {
 
     await mac.runCommand('buy');
 
-    expect(mac.getHero().caption).toBe('Resets at 4:00 PM');
+    expect(mac.getHero().caption).toBe('Resets at 4:00\u00a0PM');
   });
 
   test('a failed purchase shows its error', async () => {
@@ -199,6 +203,15 @@ describe('Pro', () => {
 
     expect(mac.getHero().title).toBe('No window running');
   });
+});
+
+test('an append that raises no file event is read within 5 minutes', async () => {
+  const mac = await launchMac();
+  mac.files.append(CLAUDE_FILE, [buildAssistantRow({ time: '12:00' })]);
+
+  await mac.setTime('12:05');
+
+  expect(mac.getHero().countdownEnd).toBe(parseTime('17:00'));
 });
 
 test('a restart keeps the directory, the samples and the code', async () => {

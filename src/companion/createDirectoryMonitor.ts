@@ -1,5 +1,6 @@
 import type { ModelPrice } from '../domain/cost/modelPriceSchema';
 import type { Table } from '../domain/tables/tables';
+import { MINUTE_MS } from '../domain/time/durations';
 import type { WeeklyModelTotals } from '../domain/transcripts/tokenTotals';
 import { createSerialRunner } from '../services/createSerialRunner';
 import type { CompanionContext, DirectoryGrant } from './CompanionServices';
@@ -10,6 +11,9 @@ import {
   type Scanner,
   type ScanReport,
 } from './scanner/openScanner';
+
+/** FSEvents can hold back an append until its writer closes the file, and Codex keeps a session's file open. */
+const RESCAN_INTERVAL_MS = 5 * MINUTE_MS;
 
 export type DirectoryScan = {
   directory: Directory;
@@ -96,6 +100,22 @@ export function createDirectoryMonitor(
     return watch;
   }
 
+  function rescan(): void {
+    watches = watches.map(watch =>
+      watch.hasFailed ? createWatch(watch.directory) : watch,
+    );
+    watches.forEach(({ scanner }) => scanner?.refresh());
+    readPendingFiles();
+  }
+
+  function scheduleRescan(): void {
+    clock.startTimer(RESCAN_INTERVAL_MS, () => {
+      scheduleRescan();
+      rescan();
+    });
+  }
+
+  scheduleRescan();
   directoryAccess.subscribe(changedPaths => {
     for (const { directory, scanner } of watches) {
       const paths = changedPaths.filter(path =>
@@ -127,13 +147,7 @@ export function createDirectoryMonitor(
       });
     },
 
-    rescan() {
-      watches = watches.map(watch =>
-        watch.hasFailed ? createWatch(watch.directory) : watch,
-      );
-      watches.forEach(({ scanner }) => scanner?.refresh());
-      readPendingFiles();
-    },
+    rescan,
 
     getScans: prices =>
       watches.map(watch => {

@@ -5,7 +5,6 @@ export const pairing = {
   pair: 'Pair a Mac',
   pairAnother: 'Pair another Mac',
   enterNewCode: 'Enter the new code',
-  locked: 'Part of Batnap Pro',
   status: {
     notPaired: 'Not paired',
     notPairedWrongCode: 'Wrong code. Tap to try again.',

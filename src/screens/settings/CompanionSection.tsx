@@ -15,9 +15,6 @@ export function CompanionSection() {
   const hasMacs = macs !== null && macs.length > 0;
 
   function getDescription(): string | undefined {
-    if (!isPro) {
-      return t('pairing.locked');
-    }
     if (error?.kind === 'wrong_code') {
       return t('pairing.status.notPairedWrongCode');
     }
@@ -31,7 +28,8 @@ export function CompanionSection() {
       ))}
       <Card>
         <ListRow
-          icon={isPro ? 'laptop-outline' : 'lock-closed-outline'}
+          icon="laptop-outline"
+          value={isPro ? undefined : t('pro.badge')}
           label={t(hasMacs ? 'pairing.pairAnother' : 'pairing.pair')}
           description={getDescription()}
           hasDisclosure
