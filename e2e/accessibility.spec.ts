@@ -39,6 +39,7 @@ const SHOT_NAMES = [
   'pro-faces-locked',
   'pro-switcher',
   'pro-account-delete',
+  'mac-sheet',
 ];
 
 // Targets are smallest with normal text, and overflow is likeliest with large text.

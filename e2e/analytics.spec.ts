@@ -57,7 +57,7 @@ test('both charts have a spoken summary', async ({ page }) => {
   await openAnalytics(page, 'analytics-runs-out');
 
   await expect(
-    page.getByRole('img', { name: /Projected to reach 100% at 1:53 PM/ }),
+    page.getByRole('img', { name: /Projected to reach 100% at 1:53\sPM/ }),
   ).toBeVisible();
   await expect(
     page.getByRole('img', { name: /Week of Nov 23: \$/ }),

@@ -109,7 +109,7 @@ export function Sheet({
         {pendingExit === null ? (
           footer
         ) : (
-          <Card>
+          <Card style={styles.prompt}>
             <ConfirmationPrompt
               title={t('common.discard.title')}
               confirmLabel={t('common.discard.confirm')}
@@ -138,6 +138,7 @@ function createStyles(colors: Colors) {
       zIndex: 1,
       backgroundColor: colors.background,
     },
+    prompt: { borderWidth: 1.5, borderColor: colors.primary },
     header: { top: 0 },
     footer: {
       bottom: 0,

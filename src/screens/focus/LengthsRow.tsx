@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFocusLengths } from '../../store/focus/focusSelectors';
+import { selectIsPro } from '../../store/pro/proSlice';
 import { requirePro } from '../../store/pro/requirePro';
 import { sheetOpened } from '../../store/ui/uiSlice';
 
@@ -9,6 +10,7 @@ export function LengthsRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const lengths = useAppSelector(selectFocusLengths);
+  const isPro = useAppSelector(selectIsPro);
   return (
     <ListRow
       icon="timer-outline"
@@ -17,6 +19,7 @@ export function LengthsRow() {
         ...lengths,
         count: lengths.longEvery,
       })}
+      value={isPro ? undefined : t('pro.badge')}
       hasDisclosure
       onPress={() =>
         dispatch(requirePro(sheetOpened({ name: 'focusSettings' })))
