@@ -157,6 +157,7 @@ test('a new user’s first week', async ({ page, context }) => {
   await test.step('follow an alert to its account', async () => {
     await advanceClock(page, 225 * MINUTE_MS);
     await expect(getNotification(page)).toContainText('Personal · 15 minutes');
+    await expect(page.getByText('Personal resets at 2:00 PM.')).toBeVisible();
 
     await getNotification(page).click();
 
@@ -169,9 +170,8 @@ test('a new user’s first week', async ({ page, context }) => {
     await openTab(page, 'Focus');
     await expect(page.getByText('2 focuses fit before reset')).toBeVisible();
     await tapButton(page, 'Start chain');
-    await advanceClock(page, 10 * MINUTE_MS);
 
-    await advanceClock(page, 50 * MINUTE_MS);
+    await advanceClock(page, HOUR_MS);
 
     await expect(page.getByText('2 focuses done')).toBeVisible();
     await expect(page.getByText('Your window reset at 11:00 AM')).toBeVisible();

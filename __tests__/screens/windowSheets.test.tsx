@@ -114,3 +114,13 @@ test('closing Edit after typing asks before it discards', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('a preset moves the start back', async () => {
+  await renderApp('fresh');
+  await press('Start');
+
+  await press('2h ago', 'radio');
+  await press('Start window');
+
+  expect(screen.getByText('3:00:00')).toBeOnTheScreen();
+});

@@ -29,6 +29,7 @@ const PANELS: ComponentType<PanelProps>[] = [
   CompanionPanel,
   GlancePanel,
 ];
+const SCENARIO_PROMPT = 'Choose…';
 const REFRESH_INTERVAL_MS = 250;
 
 /** Returns the address of the app alone, and removes `scenario` from this page's so a reload keeps the data. */
@@ -72,8 +73,8 @@ export function Workbench() {
           <PanelSection title="Scenario">
             <Select
               label="Replace the data with"
-              value=""
-              options={['', ...Object.keys(SCENARIOS)]}
+              value={SCENARIO_PROMPT}
+              options={[SCENARIO_PROMPT, ...Object.keys(SCENARIOS)]}
               onChange={openScenario}
             />
           </PanelSection>

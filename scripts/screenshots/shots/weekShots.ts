@@ -26,6 +26,9 @@ export const SHOTS: Shots = {
   'week-paste-preview': createPasteShot(
     `Current session\nResets at 3:15 PM\n42% used\n${WEEK_TEXT}\nOpus this week\n31% used`,
   ),
+  'week-paste-discard': createPasteShot(WEEK_TEXT, page =>
+    tapButton(page, 'Close'),
+  ),
   'week-paste-error': createPasteShot('hello'),
   'week-paste-old': createPasteShot(
     `Current session\nResets at 11:00 AM\n88% used\n${WEEK_TEXT}`,

@@ -14,7 +14,7 @@ export const usageWindow = {
   },
   refusal: {
     message: 'A window is already running until {{time}}.',
-    description: 'Wrong time? Edit it, or discard it and start again.',
+    description: 'Wrong time? Edit it, or discard it.',
     edit: 'Edit',
     discard: 'Discard',
   },

@@ -64,13 +64,20 @@ function WindowAlarmChip({ usageWindow }: { usageWindow: UsageWindow }) {
 
 function AlarmProblem({ message }: { message: string }) {
   return (
-    <AppText role="alert" variant="caption" color="warning" isCentered>
+    <AppText
+      role="alert"
+      variant="caption"
+      color="warning"
+      isCentered
+      style={styles.problem}
+    >
       {message}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  problem: { paddingTop: 4 },
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

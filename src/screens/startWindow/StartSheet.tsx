@@ -22,7 +22,7 @@ import { useNow } from '../../hooks/useTimedSelector';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
 import { startCurrentWindow } from '../../store/usageWindow/windowThunks';
 
-const PRESET_OFFSETS_MS = [15 * MINUTE_MS, 30 * MINUTE_MS, HOUR_MS];
+const PRESET_OFFSETS_MS = [15 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS];
 
 export function StartSheet() {
   const { t } = useTranslation();
