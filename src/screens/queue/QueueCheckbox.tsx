@@ -30,5 +30,5 @@ export function QueueCheckbox({
 }
 
 const styles = StyleSheet.create({
-  checkbox: { width: 52, paddingLeft: 14, justifyContent: 'center' },
+  checkbox: { paddingLeft: 14, paddingRight: 12, justifyContent: 'center' },
 });
