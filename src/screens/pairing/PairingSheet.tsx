@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -44,6 +44,7 @@ export function PairingSheet() {
   }
 
   function handleSubmit(): void {
+    Keyboard.dismiss();
     const result = parsePairingCode(text);
     if (result.ok) {
       dispatch(pairMac(result.code));
@@ -56,12 +57,32 @@ export function PairingSheet() {
     formatError === null
       ? error && describeError(error, t)
       : t(`pairing.error.${formatError}`, { length: CODE_LENGTH });
+  // In the footer, the field and its error stay in view however long the steps are.
   const footer = isSyncOn ? (
-    <Button
-      label={t(isPairing ? 'pairing.searching' : 'pairing.confirm')}
-      isBusy={isPairing}
-      onPress={handleSubmit}
-    />
+    <>
+      <TextField
+        label={t('pairing.codeLabel')}
+        isLabelHidden
+        placeholder={t('pairing.codePlaceholder')}
+        value={text}
+        error={errorMessage}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        keyboardType="ascii-capable"
+        returnKeyType="go"
+        maxFontSizeMultiplier={1.4}
+        style={styles.code}
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+      />
+      <Button
+        label={t(isPairing ? 'pairing.searching' : 'pairing.confirm')}
+        isBusy={isPairing}
+        onPress={handleSubmit}
+      />
+    </>
   ) : (
     <Button
       label={t('pairing.steps.sync.title')}
@@ -71,7 +92,11 @@ export function PairingSheet() {
   );
 
   return (
-    <Sheet title={t('pairing.pair')} footer={footer}>
+    <Sheet
+      title={t('pairing.pair')}
+      hasUnsavedChanges={text.trim() !== ''}
+      footer={footer}
+    >
       <Card>
         <PairingStep
           number={1}
@@ -88,25 +113,6 @@ export function PairingSheet() {
         />
         <PairingStep number={3} title={t('pairing.steps.code.title')} />
       </Card>
-      {isSyncOn && (
-        <TextField
-          label={t('pairing.codeLabel')}
-          isLabelHidden
-          placeholder={t('pairing.codePlaceholder')}
-          value={text}
-          error={errorMessage}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          keyboardType="ascii-capable"
-          returnKeyType="go"
-          maxFontSizeMultiplier={1.4}
-          style={styles.code}
-          onChangeText={handleChange}
-          onSubmitEditing={handleSubmit}
-        />
-      )}
     </Sheet>
   );
 }
