@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 export type Device = {
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
@@ -27,13 +25,3 @@ export const DEVICES: Record<string, Device> = {
     insets: { top: 24, bottom: 20 },
   },
 };
-
-/** Applies the device's viewport and safe area. Pass its `fontScale` to `openScenario`. */
-export async function emulateDevice(
-  page: Page,
-  { viewport, insets }: Device,
-): Promise<void> {
-  await page.setViewportSize(viewport);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}

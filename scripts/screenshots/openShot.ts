@@ -1,18 +1,20 @@
 import type { Page } from '@playwright/test';
-import { emulateDevice, type Device } from '../browser/devices';
+import type { Device } from '../browser/devices';
 import { openScenario } from '../browser/previewPage';
 import type { Shot } from './Shot';
 
 const SETTLE_DELAY_MS = 400;
 
-/** Brings `page` into the state of `shot` on `device`. */
+/** Brings `page` into the state of `shot` on a device. */
 export async function openShot(
   page: Page,
   { scenario, prepare }: Shot,
-  device: Device,
+  { viewport, insets, fontScale }: Device,
 ): Promise<void> {
-  await emulateDevice(page, device);
-  await openScenario(page, scenario, { fontScale: device.fontScale });
+  await page.setViewportSize(viewport);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await openScenario(page, scenario, { fontScale });
   await prepare?.(page);
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }

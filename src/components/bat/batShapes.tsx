@@ -25,7 +25,7 @@ export function Mirrored({ children }: PropsWithChildren) {
   return <G transform={`translate(${BAT_WIDTH} 0) scale(-1 1)`}>{children}</G>;
 }
 
-export function BothSides({ children }: PropsWithChildren) {
+function BothSides({ children }: PropsWithChildren) {
   return (
     <>
       {children}

@@ -48,7 +48,9 @@ export function FaceTile({ faceId, pose }: Omit<BatProps, 'width'>) {
     >
       <LiveBat ref={batRef} faceId={faceId} pose={pose} width={BAT_WIDTH} />
       <View style={styles.caption}>
-        <AppText isBold>{name}</AppText>
+        <AppText isBold maxFontSizeMultiplier={1.6}>
+          {name}
+        </AppText>
         {isSelected && <Icon name="checkmark-circle" color="text" />}
         {isLocked && (
           <View style={styles.badge}>

@@ -49,6 +49,7 @@ export function QueueGroupHeader({ group }: { group: QueueGroup }) {
               color="textMuted"
               numberOfLines={isLargeText ? 2 : 1}
               ellipsizeMode="head"
+              style={styles.location}
             >
               {location}
             </AppText>
@@ -84,5 +85,6 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.5 },
   titles: { flexShrink: 1, gap: 2 },
+  location: { minWidth: 0 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });
