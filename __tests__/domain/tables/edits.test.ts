@@ -53,3 +53,10 @@ test('undoing an update keeps a later change to another field', () => {
     isDefault: false,
   });
 });
+
+test('undoing the delete of a row that was already deleted leaves it deleted', () => {
+  const deletion = [deleteRow('accounts', ACCOUNT_ID)];
+  const deletedTables = applyEdits(tables, deletion, 500);
+
+  expect(invertEdits(deletedTables, deletion)).toEqual([]);
+});

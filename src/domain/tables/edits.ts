@@ -66,17 +66,17 @@ export function invertEdits(tables: Tables, edits: readonly Edit[]): Edit[] {
 
 function invertEdit(tables: Tables, edit: Edit): Edit[] {
   const { table, id } = edit;
+  const row = getStoredRow(tables, table, id);
   switch (edit.kind) {
     case 'insert':
     case 'restore':
       return [deleteRow(table, id)];
     case 'delete':
-      return [restoreRow(table, id)];
+      return row?.deletedAt === null ? [restoreRow(table, id)] : [];
     case 'erase':
     case 'purge':
       return [];
     case 'update': {
-      const row = getStoredRow(tables, table, id);
       if (row === undefined) {
         return [];
       }
