@@ -74,3 +74,13 @@ test('Undo restores the end of an edited window', async () => {
 
   expect(selectLatestWindow(app.store.getState()).end).toBe(parseTime('14:00'));
 });
+
+test('Start is refused with its sheet after the clock was set back', async () => {
+  const app = await launchStore('fresh', { time: '12:00' });
+  await app.dispatch(startCurrentWindow(null));
+  app.services.clock.freezeAt(parseTime('11:00'));
+
+  await app.dispatch(startCurrentWindow(null));
+
+  expect(app.store.getState().ui.sheet?.request.name).toBe('startRefusal');
+});

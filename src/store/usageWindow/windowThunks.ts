@@ -65,7 +65,8 @@ export function startCurrentWindow(
       services.haptics.play('success');
     } else if (
       result.error === 'already_running' &&
-      context.now - result.runningWindow.endSetAt > DOUBLE_TAP_INTERVAL_MS
+      Math.abs(context.now - result.runningWindow.endSetAt) >
+        DOUBLE_TAP_INTERVAL_MS
     ) {
       dispatch(refuseStart(result.runningWindow));
     }
