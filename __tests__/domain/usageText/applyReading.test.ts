@@ -225,3 +225,13 @@ describe('week', () => {
     ]);
   });
 });
+
+test('old text keeps the ended windows that began after its reset', () => {
+  const tables = buildTables({
+    usageWindows: [buildUsageWindow({ end: NOON - DAY_MS })],
+  });
+
+  const { usageWindows } = storeSession(tables, 40, '2027-01-10 14:00');
+
+  expect(usageWindows['window-1']).toEqual(tables.usageWindows['window-1']);
+});

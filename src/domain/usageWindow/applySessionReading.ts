@@ -99,21 +99,25 @@ function applyPct(
   ];
 }
 
-/** Makes room for the window `id`: deletes the account's unended window and trims its ended ones. */
+/** Deletes the account's unended window, and trims the ended ones that the window `id` overlaps. */
 function removeConflicts(
   tables: Tables,
   id: string,
-  start: number,
+  { start, end }: EndFields,
   { accountId, readAt }: ReadingOrigin,
 ): Edit[] {
   const unended = getUnendedWindow(tables.usageWindows, accountId, readAt);
-  const trimEdits = trimOverlappingWindows(tables, { id, accountId, start });
+  // Old text can describe a window that precedes the stored ones.
+  const trimEdits = trimOverlappingWindows(tables, {
+    id,
+    accountId,
+    start,
+  }).filter(
+    edit => edit.id !== unended?.id && tables.usageWindows[edit.id].start < end,
+  );
   return unended === null || unended.id === id
     ? trimEdits
-    : [
-        deleteRow('usageWindows', unended.id),
-        ...trimEdits.filter(edit => edit.id !== unended.id),
-      ];
+    : [deleteRow('usageWindows', unended.id), ...trimEdits];
 }
 
 /** Updates, replaces or creates the account's window from `session`. */
@@ -154,7 +158,7 @@ export function applySessionReading(
     const endEdits = isEndKept
       ? []
       : [
-          ...removeConflicts(tables, sameWindow.id, endFields.start, origin),
+          ...removeConflicts(tables, sameWindow.id, endFields, origin),
           updateRow('usageWindows', sameWindow.id, endFields),
         ];
     return [
@@ -172,7 +176,7 @@ export function applySessionReading(
   }
   const id = context.createId();
   return [
-    ...removeConflicts(tables, id, endFields.start, origin),
+    ...removeConflicts(tables, id, endFields, origin),
     insertRow('usageWindows', id, {
       accountId,
       ...endFields,
