@@ -1,4 +1,5 @@
 import { getLiveRows } from '../../src/domain/tables/tables';
+import { DAY_MS } from '../../src/domain/time/durations';
 import { parseUsageText } from '../../src/domain/usageText/parseUsageText';
 import { changeDeviceSettings } from '../../src/store/settings/settingsThunks';
 import {
@@ -8,9 +9,11 @@ import {
 import { insertRow } from '../../src/domain/tables/edits';
 import {
   selectIsWeeklyOnly,
+  selectModelPercents,
   selectWeeklyLimit,
 } from '../../src/store/usageWindow/weekSelectors';
 import {
+  clearWeek,
   removeResetPlan,
   savePastedReading,
   saveResetPlan,
@@ -244,4 +247,18 @@ describe('reset plan', () => {
 
     expect(getFireTimes(app)).toEqual([]);
   });
+});
+
+test('clearing the week removes the model percents of earlier pastes too', async () => {
+  const app = await launchStore('fresh', { time: '2027-01-10 12:00' });
+  const text = `${STAND_IN_TEXT}\nCurrent week (Opus) · 30% used`;
+  await pasteText(app, text);
+  await app.advanceClock(3 * DAY_MS);
+  await pasteText(app, text);
+
+  await app.dispatch(clearWeek());
+
+  expect(
+    selectModelPercents(app.store.getState(), app.services.clock.getNow()),
+  ).toEqual([]);
 });

@@ -1,12 +1,13 @@
-import { upsertRow, type Edit } from '../tables/edits';
+import { deleteRow, upsertRow, type Edit } from '../tables/edits';
 import type { RowFields } from '../tables/rowSchema';
-import { getLiveRow, type Tables } from '../tables/tables';
+import { getLiveRow, getLiveRows, type Tables } from '../tables/tables';
 import { DAY_MS, HOUR_MS, WEEK_MS } from '../time/durations';
 import {
   isWithinTolerance,
   type LimitReading,
   type ReadingOrigin,
 } from '../usageText/usageReading';
+import { getLimitWeekStart } from './modelPercents';
 import type { WeeklyLimit } from './weeklyLimitSchema';
 import { getWeekStatus } from './weekStatus';
 
@@ -99,4 +100,24 @@ export function editWeek(
     ...(resetsAt !== undefined && { resetsAt, isResetApproximate: false }),
     ...(pct !== undefined && { ...origin, pct }),
   });
+}
+
+/** Deletes the account's week, and every pasted model percent that could be shown without it. */
+export function deleteWeek(
+  tables: Tables,
+  accountId: string,
+  now: number,
+): Edit[] {
+  const oldestReadAt = getLimitWeekStart(null, now);
+  return [
+    deleteRow('weeklyLimits', accountId),
+    ...getLiveRows(tables.modelUsage)
+      .filter(
+        row =>
+          row.accountId === accountId &&
+          row.tokens === null &&
+          row.readAt >= oldestReadAt,
+      )
+      .map(row => deleteRow('modelUsage', row.id)),
+  ];
 }

@@ -6,13 +6,13 @@ import {
 import { deleteRow, type Edit } from '../../domain/tables/edits';
 import { applyReading } from '../../domain/usageText/applyReading';
 import type { UsageReading } from '../../domain/usageText/usageReading';
+import { deleteWeek } from '../../domain/weeklyLimit/weekEdits';
 import { t } from '../../i18n/i18n';
 import { selectCurrentAccount } from '../accounts/accountSelectors';
 import { selectTimeFormat } from '../environment/environmentSlice';
 import type { AppThunk } from '../storeTypes';
 import { commitUndoableEdits, getEditContext } from '../tables/tableThunks';
 import { sheetClosed } from '../ui/uiSlice';
-import { selectModelPercents } from './weekSelectors';
 
 function commitSheetEdits(edits: Edit[], message: string): AppThunk {
   return dispatch => {
@@ -44,16 +44,14 @@ export function savePastedReading(
   };
 }
 
-/** Removes the current account's week and this week's pasted model percents. */
 export function clearWeek(): AppThunk {
   return (dispatch, getState, { clock }) => {
     const state = getState();
-    const edits = [
-      deleteRow('weeklyLimits', selectCurrentAccount(state).id),
-      ...selectModelPercents(state, clock.getNow())
-        .filter(row => row.tokens === null)
-        .map(row => deleteRow('modelUsage', row.id)),
-    ];
+    const edits = deleteWeek(
+      state.tables,
+      selectCurrentAccount(state).id,
+      clock.getNow(),
+    );
     dispatch(commitSheetEdits(edits, t('week.edit.cleared')));
   };
 }
