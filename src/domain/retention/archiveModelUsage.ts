@@ -2,14 +2,21 @@ import { getCostArchiveId, getWeekYear } from '../cost/costArchiveSchema';
 import type { ModelUsage } from '../cost/modelUsageSchema';
 import { packUsage } from '../cost/packUsage';
 import { deduplicateUsage, getArchivedUsage } from '../cost/usageRecords';
+import { getDeviceSettings } from '../settings/settings';
 import { insertRow, purgeRow, type Edit } from '../tables/edits';
 import { getLiveRows, type Tables } from '../tables/tables';
 import { MODEL_USAGE_RETENTION_MS } from './isPastRetention';
 
-/** Moves old `modelUsage` rows into `costArchives`. Archiving a row again replaces its record. */
+/**
+ * Moves old `modelUsage` rows into `costArchives`. Archiving a row again replaces its record.
+ * Archives are not synced, so with sync on a row waits until it is sent.
+ */
 export function archiveModelUsage(tables: Tables, now: number): Edit[] {
+  const { syncOn } = getDeviceSettings(tables);
   const oldRows = getLiveRows(tables.modelUsage).filter(
-    row => now - Date.parse(row.weekStart) > MODEL_USAGE_RETENTION_MS,
+    row =>
+      now - Date.parse(row.weekStart) > MODEL_USAGE_RETENTION_MS &&
+      (!syncOn || row.sync?.isSent),
   );
   const rowsByArchiveId = new Map<string, ModelUsage[]>();
   for (const row of oldRows) {
