@@ -1,5 +1,8 @@
-import { buildUsageWindow } from '../../../dev/scenarios/rowBuilders';
-import { updateRow } from '../../../src/domain/tables/edits';
+import {
+  buildAccount,
+  buildUsageWindow,
+} from '../../../dev/scenarios/rowBuilders';
+import { insertRow, updateRow } from '../../../src/domain/tables/edits';
 import { HOUR_MS } from '../../../src/domain/time/durations';
 import { changeWakeAlarm } from '../../../src/store/glance/alarmThunks';
 import { selectWakeAlarmStatus } from '../../../src/store/glance/glanceSelectors';
@@ -8,6 +11,7 @@ import {
   commitEdits,
   undoToastEdits,
 } from '../../../src/store/tables/tableThunks';
+import { savePastedReading } from '../../../src/store/usageWindow/weekThunks';
 import { selectLatestWindow } from '../../../src/store/usageWindow/windowSelectors';
 import {
   discardWindow,
@@ -15,6 +19,7 @@ import {
   startCurrentWindow,
 } from '../../../src/store/usageWindow/windowThunks';
 import { launchStore, restartStore } from '../../../test/launchStore';
+import { launchDevicePair } from '../../../test/syncDevices';
 import { parseTime } from '../../../test/time';
 
 const END = parseTime('14:00');
@@ -67,6 +72,45 @@ test('the alarm follows an edited end', async () => {
   await app.dispatch(editCurrentWindow({ end: parseTime('15:30') }));
 
   expect(getAlarmTimes(app)).toEqual([parseTime('15:30')]);
+});
+
+test('the alarm moves to the window that a paste puts in its place', async () => {
+  const app = await launchStore('alarm-set');
+  const session = { pct: 10, resetsAt: parseTime('16:30') };
+
+  await app.dispatch(
+    savePastedReading(
+      { session, weekly: null, models: [] },
+      parseTime('12:00'),
+    ),
+  );
+
+  expect(getAlarmTimes(app)).toEqual([parseTime('16:30')]);
+});
+
+test("the alarm stays when sync merges its window into another device's", async () => {
+  const { phone, ipad, editOffline } = await launchDevicePair({
+    accounts: [buildAccount()],
+  });
+  const insertWindow = id =>
+    insertRow('usageWindows', id, buildUsageWindow({ end: END }));
+
+  await editOffline(async () => {
+    await phone.commit(insertWindow('window-1'));
+    await ipad.commit(insertWindow('window-2'));
+    await ipad.dispatch(changeWakeAlarm('window-2', true));
+  });
+
+  expect(getAlarmTimes(ipad)).toEqual([END]);
+});
+
+test('a window started after a discard has no alarm', async () => {
+  const app = await launchStore('alarm-set');
+  await app.dispatch(discardWindow('window-1'));
+
+  await app.dispatch(startCurrentWindow(null));
+
+  expect(getAlarmTimes(app)).toEqual([]);
 });
 
 test('the alarm goes with a discarded window, and returns with Undo', async () => {

@@ -39,6 +39,35 @@ export function setWakeAlarm(
   });
 }
 
+/** Moves the alarm of each window that the change from `previousTables` replaced to its replacement. */
+export function transferWakeAlarms(
+  tables: Tables,
+  previousTables: Tables,
+  now: number,
+): Edit[] {
+  const { alarmWindowIds } = getDeviceSettings(tables);
+  const replacementIds = alarmWindowIds.flatMap(id => {
+    const previous = getLiveRow(previousTables.usageWindows, id);
+    const isReplaced =
+      previous !== null &&
+      previous.end > now &&
+      getLiveRow(tables.usageWindows, id) === null;
+    const replacement = isReplaced
+      ? getRunningWindow(tables.usageWindows, previous.accountId, now)
+      : null;
+    return replacement === null || alarmWindowIds.includes(replacement.id)
+      ? []
+      : [replacement.id];
+  });
+  return replacementIds.length === 0
+    ? []
+    : [
+        updateDeviceSettings({
+          alarmWindowIds: [...alarmWindowIds, ...replacementIds],
+        }),
+      ];
+}
+
 /** Returns every alarm that should be scheduled at `now`. */
 export function buildWakeAlarms(
   { tables, accounts, t }: GlanceState,

@@ -1,11 +1,13 @@
 import {
   buildWakeAlarms,
+  transferWakeAlarms,
   type WakeAlarm,
 } from '../../domain/alarms/wakeAlarms';
 import { reconcileAlarms } from '../../notifications/reconcileAlarms';
 import { createSerialRunner } from '../../services/createSerialRunner';
 import { selectIsForeground } from '../environment/environmentSlice';
 import type { ListenerContext } from '../storeTypes';
+import { commitEdits } from '../tables/tableThunks';
 import { selectGlanceState } from './glanceSelectors';
 import { alarmPermissionRead, alarmsReconciled } from './glanceSlice';
 import { isGlanceOutdated } from './isGlanceOutdated';
@@ -37,6 +39,22 @@ export function startAlarmListener({
       await reconcileAlarms(alarmScheduler, getExpectedAlarms(), now);
     }
   }
+
+  // A paste, a Mac's report or a sync can replace a window with one that has another id.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.tables.usageWindows !== previousState.tables.usageWindows,
+    effect: (_action, { getOriginalState }) =>
+      dispatch(
+        commitEdits(
+          transferWakeAlarms(
+            getState().tables,
+            getOriginalState().tables,
+            clock.getNow(),
+          ),
+        ),
+      ),
+  });
 
   startListening({
     predicate: isGlanceOutdated,
