@@ -93,9 +93,7 @@ export function startPairingListeners({
         pairing.macs ?? [],
         clock.getNow(),
       );
-      if (edits.length > 0) {
-        dispatch(commitEdits(edits));
-      }
+      dispatch(commitEdits(edits));
     },
   });
 }

@@ -42,11 +42,6 @@ export function startQueueListeners({
   });
   startListening({
     actionCreator: appStarted,
-    effect: () => {
-      const edits = purgeObsoleteDrafts(getState().tables);
-      if (edits.length > 0) {
-        dispatch(commitEdits(edits));
-      }
-    },
+    effect: () => dispatch(commitEdits(purgeObsoleteDrafts(getState().tables))),
   });
 }

@@ -15,7 +15,9 @@ export function getEditContext({ clock, createId }: Services): EditContext {
 
 export function commitEdits(edits: readonly Edit[]): AppThunk {
   return (dispatch, _getState, { clock }) => {
-    dispatch(editsCommitted({ edits, now: clock.getNow() }));
+    if (edits.length > 0) {
+      dispatch(editsCommitted({ edits, now: clock.getNow() }));
+    }
   };
 }
 
