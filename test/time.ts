@@ -1,7 +1,6 @@
 import { moment } from '../src/domain/time/moment';
 
 export const TIME_ZONE = 'America/New_York';
-export const TIME_FORMAT = { timeZone: TIME_ZONE, is24Hour: false };
 
 /** Parses "14:00" on Wednesday 13 January 2027, or "2027-03-14 00:30", in New York. */
 export function parseTime(text) {

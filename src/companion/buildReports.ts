@@ -1,4 +1,5 @@
 import { getWindowSeries } from '../domain/burn/burnRate';
+import { isJsonEqual } from '../domain/collections/compare';
 import { addWeeks } from '../domain/cost/weekCost';
 import type {
   DirectoryReport,
@@ -81,7 +82,7 @@ export function buildDirectoryReports(
   const isCurrent = kind === 'current';
   const previousWeek = addWeeks(input.weekStart, -1);
   const oldestWeek = addWeeks(input.weekStart, -HISTORY_WEEK_COUNT);
-  const isInReport = (weekStart: string) =>
+  const isInReport = (weekStart: string): boolean =>
     isCurrent
       ? weekStart >= previousWeek
       : weekStart >= oldestWeek && weekStart < previousWeek;
@@ -126,8 +127,7 @@ export function isReportDue(
   next: MacReport,
 ): boolean {
   const elapsedMs = Math.abs(next.sentAt - previous.sentAt);
-  const hasChanged =
-    JSON.stringify(previous.directories) !== JSON.stringify(next.directories);
+  const hasChanged = !isJsonEqual(previous.directories, next.directories);
   return (
     getUrgentFacts(previous) !== getUrgentFacts(next) ||
     (hasChanged && elapsedMs >= MIN_REPORT_INTERVAL_MS) ||

@@ -1,4 +1,5 @@
 import { getAccounts } from '../domain/accounts/accounts';
+import type { ScheduledAlert } from '../domain/alerts/alertTypes';
 import { buildAlertSchedule } from '../domain/alerts/buildAlertSchedule';
 import { t } from '../i18n/i18n';
 import { createAlertReconciler } from '../notifications/createAlertReconciler';
@@ -17,17 +18,11 @@ export function createAlertUpdater(
   const reconcileAlerts = createAlertReconciler(notifier, logger);
   let isDenied = false;
 
-  function buildSchedule() {
+  function buildSchedule(): ScheduledAlert[] {
     const tables = usage.getTables();
     const accounts = isPro() ? getAccounts(tables.accounts) : [];
     return buildAlertSchedule(
-      {
-        tables,
-        accounts,
-        isPro: isPro(),
-        timeFormat: clock.getTimeFormat(),
-        t,
-      },
+      { tables, accounts, timeFormat: clock.getTimeFormat(), t },
       clock.getNow(),
     );
   }

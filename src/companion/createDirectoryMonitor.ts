@@ -11,6 +11,7 @@ import {
   type Scanner,
   type ScanReport,
 } from './scanner/openScanner';
+import { waitForDelay } from './waitForDelay';
 
 /** FSEvents can hold back an append until its writer closes the file, and Codex keeps a session's file open. */
 const RESCAN_INTERVAL_MS = 5 * MINUTE_MS;
@@ -52,7 +53,7 @@ export function createDirectoryMonitor(
     );
   }
 
-  // Directories take turns, so a long history does not delay another directory's window.
+  // Directories are read round-robin, so a long history does not delay another directory's window.
   const readPendingFiles = createSerialRunner(async () => {
     requestUpdate();
     while (getPendingScanners().length > 0) {
@@ -62,8 +63,8 @@ export function createDirectoryMonitor(
           .catch(error => logger.logError('Scanner.runStep failed', error));
       }
       requestUpdate();
-      // The timer lets commands and file events in between two steps.
-      await new Promise<void>(resolve => clock.startTimer(0, resolve));
+      // The timer lets commands and file events run between two steps.
+      await waitForDelay(clock, 0);
     }
   });
 
@@ -130,7 +131,10 @@ export function createDirectoryMonitor(
 
   return {
     watch(directories) {
-      const isSameGrant = (watch: Watch, { id, bookmark }: Directory) =>
+      const isSameGrant = (
+        watch: Watch,
+        { id, bookmark }: Directory,
+      ): boolean =>
         watch.directory.id === id && watch.directory.bookmark === bookmark;
       watches
         .filter(

@@ -26,8 +26,8 @@ export async function createProGate(
   { billing, keychain, logger, requestUpdate }: CompanionContext,
   onUnlock: () => void,
 ): Promise<ProGate> {
-  const logKeychainError = (error: unknown) =>
-    logger.logError('The cached entitlement failed', error);
+  const logKeychainError = (error: unknown): void =>
+    logger.logError('Accessing the keychain item isPro failed', error);
   const cachedValue = await keychain.getSecret('isPro').catch(logKeychainError);
   let state: ProState = {
     isPro: cachedValue === 'true',

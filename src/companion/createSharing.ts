@@ -9,6 +9,7 @@ import {
   getDeviceSettings,
   updateDeviceSettings,
 } from '../domain/settings/settings';
+import type { DeviceSettings } from '../domain/settings/settingsSchema';
 import { upsertRow, type Edit } from '../domain/tables/edits';
 import { EMPTY_TABLES, getLiveRow } from '../domain/tables/tables';
 import { createSerialRunner } from '../services/createSerialRunner';
@@ -52,8 +53,9 @@ export function createSharing(
   let hasKeychainError = false;
   let problem: SyncProblem | null = null;
 
-  const getSettings = () => getDeviceSettings(replica.getTables());
-  const isEnabled = () => isPro() && getSettings().syncOn;
+  const getSettings = (): DeviceSettings =>
+    getDeviceSettings(replica.getTables());
+  const isEnabled = (): boolean => isPro() && getSettings().syncOn;
 
   const engine = createSyncEngine({
     ...context,

@@ -69,7 +69,7 @@ async function openTableStore(
     }
   }
 
-  const commit = (edits: readonly Edit[]) =>
+  const commit = (edits: readonly Edit[]): void =>
     setTables(applyEdits(tables, edits, clock.getNow()));
   // The synced settings row is the phone's to create.
   commit(

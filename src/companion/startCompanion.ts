@@ -30,6 +30,7 @@ import {
 } from './openStorage';
 import { buildLoadFailurePanel, buildPanel } from './panel/buildPanel';
 import { recordScan } from './recordScan';
+import { waitForDelay } from './waitForDelay';
 
 const LOAD_RETRY_DELAY_MS = 30 * SECOND_MS;
 
@@ -53,9 +54,7 @@ async function waitForStorage(
           error instanceof NewerVersionError ? 'newer_version' : 'unreadable',
         ),
       );
-      await new Promise<void>(resolve =>
-        clock.startTimer(LOAD_RETRY_DELAY_MS, resolve),
-      );
+      await waitForDelay(clock, LOAD_RETRY_DELAY_MS);
     }
   }
 }
@@ -93,7 +92,7 @@ export async function startCompanion(
   const storage = await waitForStorage(context);
   const { usage, replica } = storage;
   const proGate = await createProGate(context, () => sharing.refresh());
-  const isPro = () => proGate.getState().isPro;
+  const isPro = (): boolean => proGate.getState().isPro;
   const sharing = createSharing(context, replica, isPro);
   const monitor = createDirectoryMonitor(context, storage);
   const alerts = createAlertUpdater(context, usage, isPro);
@@ -184,8 +183,8 @@ export async function startCompanion(
 
   async function runCommand(
     name: CommandName,
-    target = '',
-    value = '',
+    target: string = '',
+    value: string = '',
   ): Promise<void> {
     // The picker closes the panel, so its error must outlast the refresh of reopening it.
     if (name !== 'refresh') {

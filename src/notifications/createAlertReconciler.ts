@@ -1,4 +1,5 @@
 import type { ScheduledAlert } from '../domain/alerts/alertTypes';
+import { isJsonEqual } from '../domain/collections/compare';
 import type { Logger } from '../services/Logger';
 import type { Notifier } from '../services/Notifier';
 
@@ -57,7 +58,7 @@ export function createAlertReconciler(
     for (const alert of schedule) {
       const isCurrent =
         pendingIds.has(alert.id) &&
-        JSON.stringify(scheduledAlerts.get(alert.id)) === JSON.stringify(alert);
+        isJsonEqual(scheduledAlerts.get(alert.id), alert);
       if (!isCurrent) {
         await scheduleAlert(alert);
       }

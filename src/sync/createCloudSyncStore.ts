@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../domain/collections/splitIntoBatches';
 import { SECOND_MS } from '../domain/time/durations';
 import {
   SyncError,
@@ -45,21 +46,11 @@ function unwrapReply<Value>(reply: CloudReply<Value>): Value {
   );
 }
 
-export function splitIntoBatches<Item>(
-  items: readonly Item[],
-  batchSize: number = BATCH_SIZE,
-): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / batchSize) },
-    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
-
 /** Sends `items` in order, and halves a batch that CloudKit finds too large. */
 async function sendInBatches<Item>(
   items: readonly Item[],
   sendBatch: (batch: Item[]) => Promise<CloudReply>,
-  batchSize?: number,
+  batchSize: number = BATCH_SIZE,
 ): Promise<void> {
   for (const batch of splitIntoBatches(items, batchSize)) {
     const reply = await sendBatch(batch);

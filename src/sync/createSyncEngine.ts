@@ -33,7 +33,7 @@ export type SyncEngine = {
   deleteCloudData(): Promise<SyncProblem | null>;
 };
 
-export const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** The other problems last until the user acts. */

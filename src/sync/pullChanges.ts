@@ -1,5 +1,5 @@
 import { decodeChange } from '../domain/sync/changeCodec';
-import { mergeUnexpiredChanges } from '../domain/sync/retention';
+import { mergeUnexpiredChanges } from '../domain/sync/mergeUnexpiredChanges';
 import { getSyncState, updateSyncState } from '../domain/sync/syncState';
 import { markAllRowsUnsent, type Change } from '../domain/sync/unsentRows';
 import { applyEdits } from '../domain/tables/applyEdits';
@@ -8,7 +8,7 @@ import { SyncError } from '../services/SyncStore';
 import type { SyncContext } from './Replica';
 
 /** A full pull finds the records that are past retention, which are then deleted from iCloud. */
-export const FULL_PULL_INTERVAL_MS = 30 * DAY_MS;
+const FULL_PULL_INTERVAL_MS = 30 * DAY_MS;
 
 /** A new app version makes a full pull too, since it may read records that were skipped. */
 function isFullPullDue({ replica, clock, appVersion }: SyncContext): boolean {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../domain/collections/splitIntoBatches';
 import { encodeChange } from '../domain/sync/changeCodec';
 import { getSyncState, updateSyncState } from '../domain/sync/syncState';
 import type { SyncState } from '../domain/sync/syncStateSchema';
@@ -7,7 +8,7 @@ import {
   type Change,
 } from '../domain/sync/unsentRows';
 import { applyEdits } from '../domain/tables/applyEdits';
-import { splitIntoBatches } from './createCloudSyncStore';
+import { BATCH_SIZE } from './createCloudSyncStore';
 import { pullChanges } from './pullChanges';
 import type { SyncContext } from './Replica';
 
@@ -51,6 +52,7 @@ async function pushChanges({ replica, syncStore }: SyncContext): Promise<void> {
   try {
     for (const batch of splitIntoBatches(
       getUnsentChanges(replica.getTables()),
+      BATCH_SIZE,
     )) {
       if (!replica.isEnabled()) {
         return;

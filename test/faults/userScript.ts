@@ -83,7 +83,7 @@ export async function leaveApp(app, durationMs = 0) {
   await app.setForeground(true);
 }
 
-export const turnAlarmOn = createStep(state =>
+const turnAlarmOn = createStep(state =>
   changeWakeAlarm(selectLatestWindow(state).id, true),
 );
 

@@ -6,7 +6,11 @@ import { HOUR_MS } from '../../../src/domain/time/durations';
 import { selectCurrentAccount } from '../../../src/store/accounts/accountSelectors';
 import { storageRetryRequested } from '../../../src/store/storage/storageSlice';
 import { undoToastEdits } from '../../../src/store/tables/tableThunks';
-import { sheetOpened, tabSelected } from '../../../src/store/ui/uiSlice';
+import {
+  sheetOpened,
+  tabSelected,
+  unsavedChangesReported,
+} from '../../../src/store/ui/uiSlice';
 import { selectRunningWindow } from '../../../src/store/usageWindow/windowSelectors';
 import { flushPromises, launchStore } from '../../../test/launchStore';
 import { parseTime } from '../../../test/time';
@@ -142,4 +146,17 @@ test('a link waits until unreadable storage has loaded', async () => {
   await app.dispatch(storageRetryRequested());
 
   expect(getWindows(app)).toHaveLength(1);
+});
+
+test('a link to another tab asks before discarding typed text', async () => {
+  const app = await launchStore();
+  await app.dispatch(sheetOpened({ name: 'editWindow' }));
+  await app.dispatch(unsavedChangesReported(true));
+
+  app.services.linkSource.open('batnap://queue');
+
+  expect(app.store.getState().ui).toMatchObject({
+    sheet: { request: { name: 'editWindow' } },
+    pendingExit: 'close',
+  });
 });

@@ -16,8 +16,10 @@ export function createNativeServices(
   subscribe: SubscribeToEvent,
 ): CompanionServices {
   /** Returns a function that sends its arguments to the host's `method`. */
-  function bindRequest<Result>(method: string) {
-    return (...requestArguments: unknown[]) =>
+  function bindRequest<Result>(
+    method: string,
+  ): (...requestArguments: unknown[]) => Promise<Result> {
+    return (...requestArguments) =>
       new Promise<Result>((resolve, reject) =>
         host.sendRequest(method, requestArguments, (errorMessage, result) =>
           errorMessage === null

@@ -199,7 +199,7 @@ function buildBurnRow(
 function buildCostRow(
   label: string,
   cost: number | null,
-  isDetail = false,
+  isDetail: boolean = false,
 ): PanelRow {
   const value = cost === null ? t('common.limit.unknown') : formatCost(cost);
   return buildRow('value', label, {

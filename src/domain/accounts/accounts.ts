@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections/compare';
 import { insertRow, type Edit, type EditContext } from '../tables/edits';
 import { getLiveRows, type Table } from '../tables/tables';
 import type { Account } from './accountSchema';
@@ -5,7 +6,7 @@ import type { Account } from './accountSchema';
 /** Returns the accounts, oldest first. */
 export function getAccounts(accounts: Table<Account>): Account[] {
   return [...getLiveRows(accounts)].sort(
-    (a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
+    (a, b) => a.createdAt - b.createdAt || compareStrings(a.id, b.id),
   );
 }
 

@@ -6,7 +6,7 @@ import { buildWeeklyAlerts } from './weeklyAlerts';
 import { buildWindowAlerts } from './windowAlerts';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_ALERT_COUNT = 60;
+const MAX_PENDING_ALERT_COUNT = 60;
 
 /** Returns every alert that should be pending at `now`. */
 export function buildAlertSchedule(

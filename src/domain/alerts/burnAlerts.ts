@@ -3,11 +3,8 @@ import { getBurnForecast } from '../burn/burnForecast';
 import { getDeviceSettings } from '../settings/settings';
 import { formatClockTime, formatDuration } from '../time/formatTime';
 import { getLatestWindow } from '../usageWindow/windowState';
-import {
-  addAccountName,
-  type AlertState,
-  type ScheduledAlert,
-} from './alertTypes';
+import { addAccountName } from './alertText';
+import type { AlertState, ScheduledAlert } from './alertTypes';
 
 /** Returns the alert before a predicted exhaustion, at the time that `updateBurnAlertTimes` stored. */
 export function buildBurnAlerts(

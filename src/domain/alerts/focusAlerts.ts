@@ -1,10 +1,11 @@
 import { getChainProgress } from '../focus/chainProgress';
 import type { FinishedPhase } from '../focus/focusChainSchema';
+import { FOCUS_LINK } from '../links/links';
 import { getDeviceSettings } from '../settings/settings';
 import { formatClockTime } from '../time/formatTime';
 import type { AlertState, ScheduledAlert } from './alertTypes';
 
-const FOCUS_ALERT_OPTIONS = { isTimeSensitive: true, link: 'batnap://focus' };
+const FOCUS_ALERT_OPTIONS = { isTimeSensitive: true, link: FOCUS_LINK };
 
 /** Returns an alert for each upcoming phase change of the chain, and none while it is paused. */
 export function buildFocusAlerts(

@@ -1,11 +1,8 @@
 import type { Account } from '../accounts/accountSchema';
 import { getAccountReminders } from '../resetPlan/resetPlans';
 import { formatClockTime } from '../time/formatTime';
-import {
-  addAccountName,
-  type AlertState,
-  type ScheduledAlert,
-} from './alertTypes';
+import { addAccountName } from './alertText';
+import type { AlertState, ScheduledAlert } from './alertTypes';
 
 /** Returns the reminders to send a first message, from the account's reset plan. */
 export function buildPlanAlerts(

@@ -3,12 +3,8 @@ import { canStartWindow } from '../resetPlan/resetPlans';
 import { getDeviceSettings } from '../settings/settings';
 import { getLiveRow } from '../tables/tables';
 import { getWeekStatus } from '../weeklyLimit/weekStatus';
-import {
-  addAccountName,
-  addQueuedCount,
-  type AlertState,
-  type ScheduledAlert,
-} from './alertTypes';
+import { addAccountName, addQueuedCount } from './alertText';
+import type { AlertState, ScheduledAlert } from './alertTypes';
 
 /** Returns the alert for the account's next weekly reset. */
 export function buildWeeklyAlerts(

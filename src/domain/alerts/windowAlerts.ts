@@ -5,12 +5,8 @@ import { formatClockTime } from '../time/formatTime';
 import { getLatestWindow, HEADS_UP_LEAD_MS } from '../usageWindow/windowState';
 import { formatBlockedReset } from '../weeklyLimit/formatBlockedReset';
 import { isWeekExhausted } from '../weeklyLimit/weekStatus';
-import {
-  addAccountName,
-  addQueuedCount,
-  type AlertState,
-  type ScheduledAlert,
-} from './alertTypes';
+import { addAccountName, addQueuedCount } from './alertText';
+import type { AlertState, ScheduledAlert } from './alertTypes';
 
 function buildResetAlert(
   state: AlertState,

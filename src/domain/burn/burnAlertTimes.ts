@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/accountSchema';
+import { isJsonEqual } from '../collections/compare';
 import { getDeviceSettings, updateDeviceSettings } from '../settings/settings';
 import type { DeviceSettings } from '../settings/settingsSchema';
 import type { Edit } from '../tables/edits';
@@ -61,7 +62,7 @@ export function updateBurnAlertTimes(
     ? accounts.flatMap(account => planBurnAlert(tables, account.id, now))
     : [];
   const burnAlertTimes = [...firedTimes, ...pendingTimes];
-  return JSON.stringify(burnAlertTimes) === JSON.stringify(storedTimes)
+  return isJsonEqual(burnAlertTimes, storedTimes)
     ? []
     : [updateDeviceSettings({ burnAlertTimes })];
 }

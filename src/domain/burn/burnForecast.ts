@@ -39,7 +39,7 @@ export function calibrateRate(rates: readonly number[]): number {
 }
 
 /** Returns the final rates of the account's windows before `usageWindow`, oldest first, without zeros. */
-export function getPastRates(
+function getPastRates(
   { usageWindows, burnSamples }: BurnTables,
   usageWindow: UsageWindow,
 ): number[] {

@@ -1,3 +1,5 @@
+import { groupBy } from '../collections/groupBy';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { getLiveRows, type Table } from '../tables/tables';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { BurnSample } from './burnSampleSchema';
@@ -26,38 +28,21 @@ export function extractSeries(samples: readonly BurnPoint[]): BurnPoint[] {
   return series.reverse();
 }
 
-function groupSeriesByWindow(
-  burnSamples: Table<BurnSample>,
-): Map<string, BurnPoint[]> {
-  const samplesByWindow = new Map<string, BurnPoint[]>();
-  for (const sample of getLiveRows(burnSamples)) {
-    const samples = samplesByWindow.get(sample.windowId) ?? [];
-    samples.push(sample);
-    samplesByWindow.set(sample.windowId, samples);
-  }
-  return new Map(
-    Array.from(samplesByWindow, ([id, samples]) => [
-      id,
-      extractSeries(samples),
-    ]),
-  );
-}
-
-// A table is immutable, so its samples are grouped once per table object.
-const seriesByTable = new WeakMap<
-  Table<BurnSample>,
-  Map<string, BurnPoint[]>
->();
+const getSeriesByWindow = memoizeByIdentity(
+  (burnSamples: Table<BurnSample>): Map<string, BurnPoint[]> =>
+    new Map(
+      groupBy(getLiveRows(burnSamples), sample => sample.windowId).map(
+        ([windowId, samples]) => [windowId, extractSeries(samples)],
+      ),
+    ),
+);
 
 /** Returns the current series of the window `windowId`, oldest first. */
 export function getWindowSeries(
   burnSamples: Table<BurnSample>,
   windowId: string,
 ): readonly BurnPoint[] {
-  const seriesByWindow =
-    seriesByTable.get(burnSamples) ?? groupSeriesByWindow(burnSamples);
-  seriesByTable.set(burnSamples, seriesByWindow);
-  return seriesByWindow.get(windowId) ?? [];
+  return getSeriesByWindow(burnSamples).get(windowId) ?? [];
 }
 
 function getRateBetween(older: BurnPoint, newer: BurnPoint): number {

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import type { RowFields } from '../tables/rowSchema';
 import type { CostArchive } from './costArchiveSchema';
 import type { ModelUsage, TokenCounts } from './modelUsageSchema';
@@ -59,15 +60,10 @@ function unpackRecord(archive: CostArchive, packedRecord: string): UsageRecord {
   };
 }
 
-// A row is immutable, so it is unpacked once.
-const recordsByArchive = new WeakMap<CostArchive, readonly UsageRecord[]>();
-
-export function unpackUsage(archive: CostArchive): readonly UsageRecord[] {
-  const records =
-    recordsByArchive.get(archive) ??
+/** The same `archive` gives the same array. */
+export const unpackUsage = memoizeByIdentity(
+  (archive: CostArchive): readonly UsageRecord[] =>
     archive.packedUsage
       .split(RECORD_SEPARATOR)
-      .map(packedRecord => unpackRecord(archive, packedRecord));
-  recordsByArchive.set(archive, records);
-  return records;
-}
+      .map(packedRecord => unpackRecord(archive, packedRecord)),
+);

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { Tables } from '../tables/tables';
 import { moment } from '../time/moment';
 import { getModelName } from './modelId';
@@ -73,14 +74,10 @@ export function getWeekCost(
   accountId: string,
   weekStart: string,
 ): WeekCost {
-  const recordsByName = new Map<string, UsageRecord[]>();
-  for (const record of getWeekUsage(tables, accountId, weekStart)) {
-    const name = getModelName(record.model);
-    recordsByName.set(name, [...(recordsByName.get(name) ?? []), record]);
-  }
-  const models = Array.from(recordsByName, ([name, records]) =>
-    summarizeModel(name, records, tables),
+  const models = groupBy(getWeekUsage(tables, accountId, weekStart), record =>
+    getModelName(record.model),
   )
+    .map(([name, records]) => summarizeModel(name, records, tables))
     .filter(model => model.tokenCount !== null || model.pct !== null)
     .sort(compareModelCosts);
   return {

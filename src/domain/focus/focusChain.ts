@@ -1,3 +1,4 @@
+import { isJsonEqual } from '../collections/compare';
 import type { RowFields } from '../tables/rowSchema';
 import { getLiveRows, type Tables } from '../tables/tables';
 import type { BusyBlock, FocusChain, Phase } from './focusChainSchema';
@@ -122,8 +123,7 @@ export function setChainBusyBlocks(
   now: number,
 ): FocusChain {
   const busyBlocks = filterBusyBlocks(blocks, chain.start, chain.end);
-  const isUnchanged =
-    JSON.stringify(busyBlocks) === JSON.stringify(chain.busyBlocks);
+  const isUnchanged = isJsonEqual(busyBlocks, chain.busyBlocks);
   return chain.currentPhase === null || isUnchanged
     ? chain
     : refitWait({ ...chain, busyBlocks }, now);

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time/durations';
 import type { DayTotal } from './focusTotals';
 
-export const RECENT_DAY_COUNT = 14;
+const RECENT_DAY_COUNT = 14;
 
 export type FocusStats = {
   currentStreak: number;

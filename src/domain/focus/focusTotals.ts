@@ -1,3 +1,5 @@
+import { compareStrings } from '../collections/compare';
+import { groupBy } from '../collections/groupBy';
 import { getDeviceSettings } from '../settings/settings';
 import { purgeRow, upsertRow, type Edit } from '../tables/edits';
 import {
@@ -11,7 +13,7 @@ import { moment } from '../time/moment';
 import type { FocusSession } from './focusSessionSchema';
 import type { FocusTotals } from './focusTotalsSchema';
 
-export const SESSION_RETENTION_MS = 90 * DAY_MS;
+const SESSION_RETENTION_MS = 90 * DAY_MS;
 
 /** The done focuses of one local date (YYYY-MM-DD). */
 export type DayTotal = { date: string; focusCount: number; minutes: number };
@@ -80,7 +82,9 @@ function sumDays(
       sum.minutes += day.minutes;
     }
   }
-  return [...daysByDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  return [...daysByDate.values()].sort((a, b) =>
+    compareStrings(a.date, b.date),
+  );
 }
 
 /** Returns every date with a done focus on any device, oldest first. */
@@ -111,17 +115,20 @@ export function foldOldSessions(tables: Tables, now: number): Edit[] {
       oldSessions.push(session);
     }
   }
-  const totalsEdits = [...new Set(oldSessions.map(getYear))].flatMap(year => {
-    const id = getTotalsId(deviceId, year);
-    const totals = getLiveRow(tables.focusTotals, id);
-    const sessions = oldSessions.filter(session => getYear(session) === year);
-    return upsertRow(tables, 'focusTotals', id, {
-      deviceId,
-      year,
-      packedDays: packDays(sumDays(totals === null ? [] : [totals], sessions)),
-      foldedThrough: Math.max(...sessions.map(session => session.endedAt)),
-    });
-  });
+  const totalsEdits = groupBy(oldSessions, getYear).flatMap(
+    ([year, sessions]) => {
+      const id = getTotalsId(deviceId, year);
+      const totals = getLiveRow(tables.focusTotals, id);
+      return upsertRow(tables, 'focusTotals', id, {
+        deviceId,
+        year,
+        packedDays: packDays(
+          sumDays(totals === null ? [] : [totals], sessions),
+        ),
+        foldedThrough: Math.max(...sessions.map(session => session.endedAt)),
+      });
+    },
+  );
   return [
     ...totalsEdits,
     ...[...foldedSessions, ...oldSessions].map(session =>

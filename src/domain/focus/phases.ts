@@ -4,7 +4,7 @@ import type { FinishedPhase, FocusChain, Phase } from './focusChainSchema';
 /** Everything that decides the sequence of phases. */
 export type ChainRules = Pick<FocusChain, 'lengths' | 'busyBlocks' | 'end'>;
 
-export function createFocusPhase(
+function createFocusPhase(
   { lengths }: ChainRules,
   cycleIndex: number,
   start: number,

@@ -5,10 +5,11 @@ import type { Tables } from '../tables/tables';
 import { MINUTE_MS } from '../time/durations';
 import {
   applySessionReading,
-  SAME_WINDOW_TOLERANCE_MS,
+  findWindowByEnd,
+  isSameWindowEnd,
 } from '../usageWindow/applySessionReading';
 import type { UsageWindow } from '../usageWindow/usageWindowSchema';
-import { getAccountWindows, getLatestWindow } from '../usageWindow/windowState';
+import { getLatestWindow } from '../usageWindow/windowState';
 import type { ReportedWindow } from './desktopReportSchema';
 
 /** Resets fall on these steps, and readings of one reset differ by seconds. */
@@ -16,20 +17,6 @@ const RESET_STEP_MS = 10 * MINUTE_MS;
 
 export function getResetStep(end: number): number {
   return Math.round(end / RESET_STEP_MS);
-}
-
-function isSameWindow({ end }: UsageWindow, reported: ReportedWindow): boolean {
-  return Math.abs(end - reported.end) <= SAME_WINDOW_TOLERANCE_MS;
-}
-
-function findWindow(
-  tables: Tables,
-  accountId: string,
-  reported: ReportedWindow,
-): UsageWindow | undefined {
-  return getAccountWindows(tables.usageWindows, accountId).find(usageWindow =>
-    isSameWindow(usageWindow, reported),
-  );
 }
 
 /** A discarded window returns only with an exact reading that is newer, and better than what was discarded. */
@@ -42,12 +29,12 @@ function isDiscarded(
   const latest = getLatestWindow(tables.usageWindows, accountId);
   const replacedUntil = latest?.source === 'desktop' ? latest.end : 0;
   return (
-    findWindow(tables, accountId, reported) === undefined &&
+    findWindowByEnd(tables, accountId, reported.end) === undefined &&
     Object.values(tables.usageWindows).some(
       row =>
         row.deletedAt !== null &&
         row.accountId === accountId &&
-        isSameWindow(row, reported) &&
+        isSameWindowEnd(row.end, reported.end) &&
         (reported.isEstimate ||
           reported.readAt <= row.deletedAt ||
           (row.source === 'desktop' &&
@@ -112,7 +99,7 @@ export function applyReportedUsage(
   now: number,
 ): Edit[] {
   const { usage, samples } = reported;
-  const usageWindow = findWindow(tables, accountId, reported);
+  const usageWindow = findWindowByEnd(tables, accountId, reported.end);
   if (usageWindow === undefined || usage === null) {
     return [];
   }
@@ -124,7 +111,7 @@ export function applyReportedUsage(
   if (isUnderestimate) {
     return [];
   }
-  const getSampleId = (at: number) => `${accountId}/desktop/${at}`;
+  const getSampleId = (at: number): string => `${accountId}/desktop/${at}`;
   const sampleEdits = samples
     .filter(({ at }) => tables.burnSamples[getSampleId(at)] === undefined)
     .flatMap(({ at, pct }) =>

@@ -1,5 +1,5 @@
+import { groupBy } from '../collections/groupBy';
 import { getLiveRows, type Table } from '../tables/tables';
-import { groupItems } from './groupItems';
 import {
   getChangedFields,
   getFormValues,
@@ -18,9 +18,7 @@ export function getNewestProjectItems(
   const newestFirst = getLiveRows(queueItems)
     .filter(item => item.project !== null)
     .sort((a, b) => b.createdAt - a.createdAt || b.order - a.order);
-  return groupItems(newestFirst, item => item.project).map(
-    ([, [item]]) => item,
-  );
+  return groupBy(newestFirst, item => item.project).map(([, [item]]) => item);
 }
 
 /** Returns each project with the repo path and branch of its newest item, most recently used first. */

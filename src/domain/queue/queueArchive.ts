@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { parseJson, parseRow } from '../tables/parseRow';
 import type { Table, Tables } from '../tables/tables';
 import type { QueueArchive } from './queueArchiveSchema';
@@ -18,10 +19,8 @@ type ArchiveIndex = {
   itemsById: Map<string, QueueItem | undefined>;
 };
 
-// A table is immutable, so it is indexed once.
-const indexesByTable = new WeakMap<Table<QueueArchive>, ArchiveIndex>();
-
-function createIndex(archive: QueueArchive | undefined): ArchiveIndex {
+function createIndex(queueArchives: Table<QueueArchive>): ArchiveIndex {
+  const archive: QueueArchive | undefined = queueArchives[QUEUE_ARCHIVE_ID];
   const linesById = new Map<string, string>();
   const unsentIds: string[] = [];
   for (const line of archive?.packedItems.split(LINE_SEPARATOR) ?? []) {
@@ -35,16 +34,10 @@ function createIndex(archive: QueueArchive | undefined): ArchiveIndex {
   return { linesById, unsentIds, itemsById: new Map() };
 }
 
-function getIndex({ queueArchives }: QueueTables): ArchiveIndex {
-  const index =
-    indexesByTable.get(queueArchives) ??
-    createIndex(queueArchives[QUEUE_ARCHIVE_ID]);
-  indexesByTable.set(queueArchives, index);
-  return index;
-}
+const getIndex = memoizeByIdentity(createIndex);
 
 export function isItemArchived(tables: QueueTables, id: string): boolean {
-  return getIndex(tables).linesById.has(id);
+  return getIndex(tables.queueArchives).linesById.has(id);
 }
 
 /** Returns the archived row `id`, which may be a tombstone. The same archive gives the same object. */
@@ -52,7 +45,7 @@ export function getArchivedItem(
   tables: QueueTables,
   id: string,
 ): QueueItem | undefined {
-  const { linesById, itemsById } = getIndex(tables);
+  const { linesById, itemsById } = getIndex(tables.queueArchives);
   const line = linesById.get(id);
   if (line !== undefined && !itemsById.has(id)) {
     const [, , json] = line.split(FIELD_SEPARATOR);
@@ -70,12 +63,14 @@ function readItems(tables: QueueTables, ids: string[]): QueueItem[] {
 
 /** Returns the archived rows that `queueItems` does not override, tombstones included. */
 export function getArchivedItems(tables: QueueTables): QueueItem[] {
-  return readItems(tables, [...getIndex(tables).linesById.keys()]);
+  return readItems(tables, [
+    ...getIndex(tables.queueArchives).linesById.keys(),
+  ]);
 }
 
 /** Returns those of `getArchivedItems` that iCloud lacks, without reading the others. */
 export function getUnsentArchivedItems(tables: QueueTables): QueueItem[] {
-  return readItems(tables, getIndex(tables).unsentIds);
+  return readItems(tables, getIndex(tables.queueArchives).unsentIds);
 }
 
 /** Returns the archive's `packedItems` with `items` added. An item replaces the line with its id. */
@@ -83,7 +78,7 @@ export function packItems(
   tables: QueueTables,
   items: readonly QueueItem[],
 ): string {
-  const linesById = new Map(getIndex(tables).linesById);
+  const linesById = new Map(getIndex(tables.queueArchives).linesById);
   for (const item of items) {
     const fields = [item.id, item.sync?.isSent ? 1 : 0, JSON.stringify(item)];
     linesById.set(item.id, fields.join(FIELD_SEPARATOR));

@@ -1,10 +1,11 @@
+import { compareStrings } from '../collections/compare';
 import { getLiveRows, type Table } from '../tables/tables';
 import type { QueueItem } from './queueItemSchema';
 
 /** Compares by `order`, then `createdAt`, then `id`. */
 export function compareQueueItems(a: QueueItem, b: QueueItem): number {
   return (
-    a.order - b.order || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1)
+    a.order - b.order || a.createdAt - b.createdAt || compareStrings(a.id, b.id)
   );
 }
 

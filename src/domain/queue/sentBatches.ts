@@ -1,4 +1,4 @@
-import { groupItems } from './groupItems';
+import { groupBy } from '../collections/groupBy';
 import { getArchivedItems, type QueueTables } from './queueArchive';
 import { compareQueueItems } from './queuedItems';
 import type { QueueItem } from './queueItemSchema';
@@ -15,7 +15,7 @@ export function getSentBatches(tables: QueueTables): SentBatch[] {
     .filter(item => item.deletedAt === null && item.status === 'sent')
     .sort(compareQueueItems);
   // Sync merges `status` and `sentAt` separately, so a sent item may lack `sentAt`.
-  return groupItems(sentItems, item => item.sentAt ?? item.updatedAt)
+  return groupBy(sentItems, item => item.sentAt ?? item.updatedAt)
     .map(([sentAt, items]) => ({ sentAt, items }))
     .sort((a, b) => b.sentAt - a.sentAt);
 }

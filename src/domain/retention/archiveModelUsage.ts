@@ -1,5 +1,5 @@
+import { groupBy } from '../collections/groupBy';
 import { getCostArchiveId, getWeekYear } from '../cost/costArchiveSchema';
-import type { ModelUsage } from '../cost/modelUsageSchema';
 import { packUsage } from '../cost/packUsage';
 import { deduplicateUsage, getArchivedUsage } from '../cost/usageRecords';
 import { getDeviceSettings } from '../settings/settings';
@@ -18,15 +18,11 @@ export function archiveModelUsage(tables: Tables, now: number): Edit[] {
       now - Date.parse(row.weekStart) > MODEL_USAGE_RETENTION_MS &&
       (!syncOn || row.sync?.isSent),
   );
-  const rowsByArchiveId = new Map<string, ModelUsage[]>();
-  for (const row of oldRows) {
-    const archiveId = getCostArchiveId(row.accountId, row.weekStart);
-    const rows = rowsByArchiveId.get(archiveId) ?? [];
-    rows.push(row);
-    rowsByArchiveId.set(archiveId, rows);
-  }
+  const groups = groupBy(oldRows, row =>
+    getCostArchiveId(row.accountId, row.weekStart),
+  );
   return [
-    ...Array.from(rowsByArchiveId, ([archiveId, rows]) =>
+    ...groups.map(([archiveId, rows]) =>
       insertRow('costArchives', archiveId, {
         accountId: rows[0].accountId,
         year: getWeekYear(rows[0].weekStart),

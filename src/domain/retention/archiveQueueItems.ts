@@ -9,7 +9,7 @@ import { insertRow, purgeRow, type Edit } from '../tables/edits';
 import type { Tables } from '../tables/tables';
 import { DAY_MS } from '../time/durations';
 
-export const SENT_ITEM_RETENTION_MS = 90 * DAY_MS;
+const SENT_ITEM_RETENTION_MS = 90 * DAY_MS;
 /** The archive is written whole, so it waits for this many rows. */
 export const MIN_ARCHIVE_BATCH_SIZE = 250;
 

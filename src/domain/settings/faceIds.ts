@@ -1,4 +1,4 @@
-export const FREE_FACE_IDS = ['classic', 'cub'] as const;
+const FREE_FACE_IDS = ['classic', 'cub'] as const;
 export const PRO_FACE_IDS = ['plush', 'luna', 'count', 'zar'] as const;
 export const FACE_IDS = [...FREE_FACE_IDS, ...PRO_FACE_IDS] as const;
 

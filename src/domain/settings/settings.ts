@@ -9,7 +9,7 @@ import {
 } from './settingsSchema';
 
 /** The id of the only row of each settings table. */
-export const SETTINGS_ID = 'settings';
+const SETTINGS_ID = 'settings';
 
 const UNEDITED_ROW = { id: SETTINGS_ID, updatedAt: 0, deletedAt: null };
 export const DEFAULT_SETTINGS = settingsSchema.parse(UNEDITED_ROW);

@@ -44,7 +44,8 @@ export function ensureSingleDefaultAccount(
   const accounts = getAccounts(tables.accounts);
   if (accounts.length === 0) {
     // Two devices deleted each other's last account. Both derive the same unused id.
-    const createId = () => `${Object.keys(tables.accounts).sort().pop()}+`;
+    const createId = (): string =>
+      `${Object.keys(tables.accounts).sort().pop()}+`;
     return ensureDefaultAccount(tables.accounts, defaultAccountName, {
       now,
       createId,

@@ -4,7 +4,7 @@ import { SYNCED_TABLE_NAMES } from './syncedTables';
 import { setSentFlag, type Change } from './unsentRows';
 
 /** Raise it when an older app would misread a row. That app then skips the record. */
-export const RECORD_VERSION = 1;
+const RECORD_VERSION = 1;
 
 const payloadSchema = z.object({
   version: z.int().min(1).max(RECORD_VERSION),

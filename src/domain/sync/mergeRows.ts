@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections/compare';
 import { getContentFieldNames, type AnyRow } from '../tables/rowSchema';
 import type { TableName } from '../tables/tables';
 import { getNextClock } from './hybridClock';
@@ -119,11 +120,7 @@ function compareContent(a: AnyRow, b: AnyRow): number {
 
 /** Orders two JSON values in the same way on every device. Strings keep their usual order. */
 function compareValues(a: unknown, b: unknown): number {
-  if (a === b) {
-    return 0;
-  }
-  const [textA, textB] = [toSortKey(a), toSortKey(b)];
-  return Number(textA > textB) - Number(textA < textB);
+  return a === b ? 0 : compareStrings(toSortKey(a), toSortKey(b));
 }
 
 function toSortKey(value: unknown): string {

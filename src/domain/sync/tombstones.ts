@@ -5,7 +5,7 @@ import { DAY_MS } from '../time/durations';
 import { getRowClocks, toSyncMetadata } from './rowClocks';
 import { SYNCED_TABLE_NAMES } from './syncedTables';
 
-export const TOMBSTONE_CONTENT_RETENTION_MS = 7 * DAY_MS;
+const TOMBSTONE_CONTENT_RETENTION_MS = 7 * DAY_MS;
 
 /** Returns the tombstone `row` without its content. It is unsent, so it overwrites the content in iCloud. */
 export function eraseRow(table: TableName, row: AnyRow): AnyRow {

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import {
   getArchivedItems,
   getUnsentArchivedItems,
@@ -26,16 +27,13 @@ export function setSentFlag(
   return { ...row, sync };
 }
 
-// A table is immutable, so it is scanned once per table object.
-const unsentRowsByTable = new WeakMap<Table<Row>, readonly Row[]>();
+const filterUnsentRows = memoizeByIdentity(
+  (table: Table<Row>): readonly Row[] =>
+    Object.values(table).filter(row => !row.sync?.isSent),
+);
 
 function getUnsentRows(tables: Tables, name: TableName): readonly Row[] {
-  const table: Table<Row> = tables[name];
-  let rows = unsentRowsByTable.get(table);
-  if (rows === undefined) {
-    rows = Object.values(table).filter(row => !row.sync?.isSent);
-    unsentRowsByTable.set(table, rows);
-  }
+  const rows = filterUnsentRows(tables[name]);
   return name === 'queueItems'
     ? [...rows, ...getUnsentArchivedItems(tables)]
     : rows;

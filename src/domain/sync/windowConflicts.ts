@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections/compare';
 import { deleteRow, updateRow, type Edit } from '../tables/edits';
 import { getLiveRows, type Tables } from '../tables/tables';
 import type { UsageWindow } from '../usageWindow/usageWindowSchema';
@@ -15,7 +16,7 @@ function compareReliability(a: UsageWindow, b: UsageWindow): number {
   return (
     END_BASIS_RANKS[a.endBasis] - END_BASIS_RANKS[b.endBasis] ||
     (a.endBasis === 'start' ? a.start - b.start : b.endSetAt - a.endSetAt) ||
-    (a.id < b.id ? -1 : 1)
+    compareStrings(a.id, b.id)
   );
 }
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountSchema } from '../accounts/accountSchema';
 import { burnSampleSchema } from '../burn/burnSampleSchema';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { costArchiveSchema } from '../cost/costArchiveSchema';
 import { modelPriceSchema } from '../cost/modelPriceSchema';
 import { modelUsageSchema } from '../cost/modelUsageSchema';
@@ -66,19 +67,15 @@ export function createTable<TableRow extends Row>(
   return Object.fromEntries(rows.map(row => [row.id, row]));
 }
 
-// A table is immutable, so its live rows are computed once per table object.
-const liveRowsByTable = new WeakMap<Table<Row>, readonly Row[]>();
+const filterLiveRows = memoizeByIdentity((table: Table<Row>): readonly Row[] =>
+  Object.values(table).filter(row => row.deletedAt === null),
+);
 
 /** Returns the rows of `table` that are not deleted. The same table gives the same array. */
 export function getLiveRows<TableRow extends Row>(
   table: Table<TableRow>,
 ): readonly TableRow[] {
-  let liveRows = liveRowsByTable.get(table);
-  if (liveRows === undefined) {
-    liveRows = Object.values(table).filter(row => row.deletedAt === null);
-    liveRowsByTable.set(table, liveRows);
-  }
-  return liveRows as readonly TableRow[];
+  return filterLiveRows(table) as readonly TableRow[];
 }
 
 /** Returns the row `id` of `table`, or null if it is absent or deleted. */

@@ -24,8 +24,23 @@ import {
   WINDOW_DURATION_MS,
 } from './windowState';
 
-/** Two ends this close are the same window. */
-export const SAME_WINDOW_TOLERANCE_MS = HOUR_MS;
+const SAME_WINDOW_TOLERANCE_MS = HOUR_MS;
+
+/** Returns true if the two ends are close enough to belong to one window. */
+export function isSameWindowEnd(a: number, b: number): boolean {
+  return Math.abs(a - b) <= SAME_WINDOW_TOLERANCE_MS;
+}
+
+/** Returns the account's window that a reported `end` belongs to. */
+export function findWindowByEnd(
+  tables: Tables,
+  accountId: string,
+  end: number,
+): UsageWindow | undefined {
+  return getAccountWindows(tables.usageWindows, accountId).find(usageWindow =>
+    isSameWindowEnd(usageWindow.end, end),
+  );
+}
 
 type EndFields = Pick<
   UsageWindow,
@@ -146,9 +161,7 @@ export function applySessionReading(
   }
 
   const endFields = getEndFields(session, resetsAt, origin);
-  const sameWindow = getAccountWindows(tables.usageWindows, accountId).find(
-    ({ end }) => Math.abs(end - resetsAt) <= SAME_WINDOW_TOLERANCE_MS,
-  );
+  const sameWindow = findWindowByEnd(tables, accountId, resetsAt);
   if (sameWindow !== undefined) {
     // A reported reset shows that an ended window's end was wrong.
     const isContradicted =

@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections/compare';
 import type { ModelUsage } from '../cost/modelUsageSchema';
 import { getLiveRows, type Table } from '../tables/tables';
 import { WEEK_MS } from '../time/durations';
@@ -34,6 +35,6 @@ export function getLatestModelPercents(
     .sort((a, b) => a.readAt - b.readAt);
   const latestByModel = new Map(rows.map(row => [row.model, row]));
   return [...latestByModel.values()].sort((a, b) =>
-    a.model < b.model ? -1 : 1,
+    compareStrings(a.model, b.model),
   );
 }

@@ -32,6 +32,5 @@ export const actionLinkSchema = z.object({
 });
 
 export type BatArtwork = z.infer<typeof batArtworkSchema>;
-export type Countdown = z.infer<typeof countdownSchema>;
 export type TimedLabel = z.infer<typeof timedLabelSchema>;
 export type ActionLink = z.infer<typeof actionLinkSchema>;

@@ -9,7 +9,6 @@ import {
   selectTimeFormat,
 } from '../environment/environmentSlice';
 import { isDerivedStateOutdated } from '../listenerPredicates';
-import { selectIsPro } from '../pro/proSlice';
 import type { ListenerContext, RootState } from '../storeTypes';
 import { permissionRead } from './alertsSlice';
 
@@ -18,7 +17,6 @@ function selectAlertSchedule(state: RootState, now: number): ScheduledAlert[] {
     {
       tables: state.tables,
       accounts: selectUnlockedAccounts(state),
-      isPro: selectIsPro(state),
       timeFormat: selectTimeFormat(state),
       t,
     },

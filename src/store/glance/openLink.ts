@@ -8,18 +8,18 @@ import { switchAccount } from '../accounts/accountThunks';
 import type { AppThunk } from '../storeTypes';
 import { openTab } from '../ui/openTab';
 import {
-  sheetClosed,
+  sheetCloseRequested,
   sheetOpened,
   toastShown,
   type TabName,
 } from '../ui/uiSlice';
 import { startCurrentWindow } from '../usageWindow/windowThunks';
 
-/** A sheet stays open only if its tab is already shown. */
+/** A change of tab closes the open sheet, which asks first if it has unsaved changes. */
 function showTab(name: TabName): AppThunk {
   return (dispatch, getState) => {
     if (getState().ui.tab !== name) {
-      dispatch(sheetClosed());
+      dispatch(sheetCloseRequested());
       dispatch(openTab(name));
     }
   };

@@ -17,9 +17,11 @@ import {
 import { loadPairedMacs, savePairing } from './pairingThunks';
 
 /** Returns a predicate that matches the end of a sync run that begins after `state`. */
-function createSyncEndPredicate(state: RootState) {
+function createSyncEndPredicate(
+  state: RootState,
+): (action: UnknownAction, currentState: RootState) => boolean {
   let pendingRunCount = state.sync.isRunning ? 2 : 1;
-  return (action: UnknownAction, currentState: RootState): boolean => {
+  return (action, currentState) => {
     if (syncStatusChanged.match(action) && !action.payload.isRunning) {
       pendingRunCount--;
     }
@@ -27,7 +29,7 @@ function createSyncEndPredicate(state: RootState) {
   };
 }
 
-function explainMissingMac({ sync, tables }: RootState): PairingError {
+function getMissingMacError({ sync, tables }: RootState): PairingError {
   if (sync.problem !== null) {
     return { kind: 'sync', problem: sync.problem };
   }
@@ -53,7 +55,7 @@ export function startPairingListeners({
   async function completePairing(code: string): Promise<PairingError | null> {
     const mac = findMacByCode(getState().tables.desktopReports, code);
     if (mac === null) {
-      return explainMissingMac(getState());
+      return getMissingMacError(getState());
     }
     if (!(await dispatch(savePairing(mac.macId, mac)))) {
       return { kind: 'keychain' };
