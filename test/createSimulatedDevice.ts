@@ -33,7 +33,7 @@ export async function createSimulatedDevice(host, deviceId, getNow) {
         : Promise.reject(new Error('The process was killed')),
   };
 
-  async function launch() {
+  async function launchProcess() {
     const { tables, recoveredTableNames } = await loadTables(repo);
     recoveredTableNames.forEach(name => host.onError(`${name} is corrupt`));
     const current = { tables, isAlive: true };
@@ -74,7 +74,7 @@ export async function createSimulatedDevice(host, deviceId, getNow) {
     process.tables = applyEdits(process.tables, edits, getNow());
   }
 
-  await launch();
+  await launchProcess();
   return {
     host,
     commit,
@@ -90,7 +90,7 @@ export async function createSimulatedDevice(host, deviceId, getNow) {
       remainingWriteCount = writeCount;
       await process.save().catch(() => {});
       remainingWriteCount = Infinity;
-      await launch();
+      await launchProcess();
     },
   };
 }

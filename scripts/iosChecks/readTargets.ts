@@ -1,8 +1,8 @@
 import plist from '@expo/plist';
-import { readFileSync } from 'node:fs';
 import {
   getIds,
   getTargetPaths,
+  readIosFile,
   type XcodeObject,
   type XcodeObjects,
 } from './xcodeProject';
@@ -27,10 +27,6 @@ export type Target = {
   }[];
 };
 
-function readIosFile(iosPath: unknown): string {
-  return readFileSync(`ios/${iosPath}`, 'utf8');
-}
-
 export function readTargets(
   objects: XcodeObjects,
   iosPaths: string[],
@@ -38,9 +34,9 @@ export function readTargets(
   const project = Object.values(objects).find(
     object => object.isa === 'PBXProject',
   )!;
-  const getObjects = (object: XcodeObject, key: string) =>
+  const getObjects = (object: XcodeObject, key: string): XcodeObject[] =>
     getIds(object, key).map(id => objects[id]);
-  const getConfigurations = (object: XcodeObject) =>
+  const getConfigurations = (object: XcodeObject): XcodeObject[] =>
     getObjects(
       objects[String(object.buildConfigurationList)],
       'buildConfigurations',
@@ -85,9 +81,11 @@ export function readTargets(
     return {
       name: String(target.name),
       configurations,
-      infoPlist: plist.parse(readIosFile(configurations[0].INFOPLIST_FILE)),
+      infoPlist: plist.parse(
+        readIosFile(String(configurations[0].INFOPLIST_FILE)),
+      ),
       entitlements: plist.parse(
-        readIosFile(configurations[0].CODE_SIGN_ENTITLEMENTS),
+        readIosFile(String(configurations[0].CODE_SIGN_ENTITLEMENTS)),
       ),
       privacyManifest:
         manifestPath === undefined ? null : readIosFile(manifestPath),

@@ -13,7 +13,7 @@ import {
   findSourcesWithoutTarget,
 } from './checkXcodeProject';
 import { readTargets } from './readTargets';
-import { listIosPaths, readXcodeObjects } from './xcodeProject';
+import { listIosPaths, readIosFile, readXcodeObjects } from './xcodeProject';
 
 const OUTPUT_DIRECTORY = 'build/ios';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
@@ -27,10 +27,6 @@ function runReactNative(...parameters: string[]): void {
   execFileSync('npx', ['react-native', ...parameters, '--platform', 'ios'], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-}
-
-function readIosFile(iosPath: string): string {
-  return readFileSync(`ios/${iosPath}`, 'utf8');
 }
 
 function checkBundle(): string[] {

@@ -9,8 +9,12 @@ export type XcodeObjects = Record<string, XcodeObject>;
 
 const GENERATED_DIRECTORY_PATTERN = /^(Pods|build)\//;
 
+export function readIosFile(iosPath: string): string {
+  return readFileSync(`ios/${iosPath}`, 'utf8');
+}
+
 export function readXcodeObjects(): XcodeObjects {
-  return parse(readFileSync('ios/Batnap.xcodeproj/project.pbxproj', 'utf8'))
+  return parse(readIosFile('Batnap.xcodeproj/project.pbxproj'))
     .objects as unknown as XcodeObjects;
 }
 
@@ -35,7 +39,7 @@ export function getObjectPath(objects: XcodeObjects, id: string): string {
   return path.posix.join(parentPath, String(objects[id].path ?? ''));
 }
 
-/** Returns those of `iosPaths` that `target` builds, through a build phase or a synchronized folder. */
+/** Returns those of `iosPaths` that `target` builds, through a build phase or a synchronized group. */
 export function getTargetPaths(
   objects: XcodeObjects,
   target: XcodeObject,

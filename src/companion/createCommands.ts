@@ -56,10 +56,10 @@ export function createCommands(
 
   return {
     refresh() {
-      monitor.rescan();
+      monitor.rescanDirectories();
       return Promise.all([
-        proGate.refresh(),
-        sharing.refresh(),
+        proGate.refreshEntitlement(),
+        sharing.refreshSharing(),
         readLoginItem(),
       ]);
     },

@@ -29,7 +29,7 @@ export type DirectoryMonitor = {
   /** Opens and closes directories until exactly `directories` are watched. */
   watch(directories: readonly Directory[]): void;
   /** Lists every directory again, and retries those that could not be opened. */
-  rescan(): void;
+  rescanDirectories(): void;
   getScans(prices: Table<ModelPrice>): DirectoryScan[];
 };
 
@@ -101,7 +101,7 @@ export function createDirectoryMonitor(
     return watch;
   }
 
-  function rescan(): void {
+  function rescanDirectories(): void {
     watches = watches.map(watch =>
       watch.hasFailed ? createWatch(watch.directory) : watch,
     );
@@ -112,7 +112,7 @@ export function createDirectoryMonitor(
   function scheduleRescan(): void {
     clock.startTimer(RESCAN_INTERVAL_MS, () => {
       scheduleRescan();
-      rescan();
+      rescanDirectories();
     });
   }
 
@@ -151,7 +151,7 @@ export function createDirectoryMonitor(
       });
     },
 
-    rescan,
+    rescanDirectories,
 
     getScans: prices =>
       watches.map(watch => {

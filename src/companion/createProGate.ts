@@ -17,7 +17,7 @@ export type ProState = {
 export type ProGate = {
   getState(): ProState;
   /** Reads the entitlement again. Only a definite "not owned" clears it. */
-  refresh(): Promise<void>;
+  refreshEntitlement(): Promise<void>;
   run(action: BillingAction): Promise<void>;
 };
 
@@ -50,7 +50,7 @@ export async function createProGate(
     }
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshEntitlement(): Promise<void> {
     const wasPro = state.isPro;
     const entitlements = await billing.getEntitlements().catch(() => null);
     // A purchase that finished during the read is newer than its answer.
@@ -63,10 +63,10 @@ export async function createProGate(
     }
   }
 
-  billing.subscribe(refresh);
+  billing.subscribe(refreshEntitlement);
   return {
     getState: () => state,
-    refresh,
+    refreshEntitlement,
     async run(action) {
       if (state.runningAction !== null) {
         return;

@@ -33,7 +33,7 @@ export type SharingState = {
 export type Sharing = {
   getState(): SharingState;
   /** Loads the pairing code and syncs, if sharing is on. */
-  refresh(): Promise<void>;
+  refreshSharing(): Promise<void>;
   setOn(isOn: boolean): Promise<void>;
   replaceCode(): Promise<void>;
   /** Ends a pause for a different iCloud user or for deleted iCloud data. */
@@ -93,7 +93,7 @@ export function createSharing(
     requestUpdate();
   });
 
-  async function refresh(): Promise<void> {
+  async function refreshSharing(): Promise<void> {
     if (isEnabled()) {
       await loadCode();
     }
@@ -133,10 +133,10 @@ export function createSharing(
       hasKeychainError,
       problem,
     }),
-    refresh,
+    refreshSharing,
     setOn(syncOn) {
       replica.commit([updateDeviceSettings({ syncOn })]);
-      return refresh();
+      return refreshSharing();
     },
     async replaceCode() {
       code = await createCode();

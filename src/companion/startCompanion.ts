@@ -68,7 +68,7 @@ function getTickDelay({ accounts, usageWindows }: Tables, now: number): number {
   return Math.min(MINUTE_MS, ...delays);
 }
 
-/** Starts the Mac's core. Every change of state leads to one `update`, which derives everything else from it. */
+/** Starts the Mac's core. Every change of state leads to one `updateDerivedState`, which derives everything else from it. */
 export async function startCompanion(
   services: CompanionServices,
 ): Promise<Companion> {
@@ -82,7 +82,7 @@ export async function startCompanion(
   const requestUpdate = createSerialRunner(async () => {
     try {
       if (isStarted) {
-        update();
+        updateDerivedState();
       }
     } catch (error) {
       logger.logError('Updating the companion failed', error);
@@ -91,7 +91,7 @@ export async function startCompanion(
   const context: CompanionContext = { ...services, logger, requestUpdate };
   const storage = await waitForStorage(context);
   const { usage, replica } = storage;
-  const proGate = await createProGate(context, () => sharing.refresh());
+  const proGate = await createProGate(context, () => sharing.refreshSharing());
   const isPro = (): boolean => proGate.getState().isPro;
   const sharing = createSharing(context, replica, isPro);
   const monitor = createDirectoryMonitor(context, storage);
@@ -144,7 +144,7 @@ export async function startCompanion(
     );
   }
 
-  function update(): void {
+  function updateDerivedState(): void {
     const now = clock.getNow();
     const timeFormat = clock.getTimeFormat();
     const weekStart = getWeekStart(now, timeFormat.timeZone);

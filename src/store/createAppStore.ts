@@ -21,7 +21,7 @@ import { startRetentionListeners } from './storage/retentionListeners';
 import { startStorageListeners } from './storage/storageListeners';
 import type { AppDispatch, ListenerContext, RootState } from './storeTypes';
 import { startSyncListeners } from './sync/syncListeners';
-import { trackEffects } from './sync/trackEffects';
+import { trackEffects } from './trackEffects';
 import { startWindowListeners } from './usageWindow/windowListeners';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

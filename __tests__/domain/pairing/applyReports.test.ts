@@ -65,14 +65,14 @@ const buildTotal = (output, weekStart = '2027-01-11') => ({
   tokens: { input: 0, output, cacheRead: 0, cacheWrite5m: 0, cacheWrite1h: 0 },
 });
 
-const apply = (tables, fields, now = NOW) =>
+const applyReport = (tables, fields, now = NOW) =>
   applyEdits(
     tables,
     applyDirectoryReport(tables, buildReport(fields), now, now),
     now,
   );
 const applyWindow = (tables, reported, now) =>
-  apply(tables, { windows: [reported] }, now);
+  applyReport(tables, { windows: [reported] }, now);
 const getWindows = tables => getLiveRows(tables.usageWindows);
 const discardWindow = tables =>
   applyEdits(
@@ -237,35 +237,35 @@ test('a cleared week does not return with the same reading', () => {
     readAt: parseTime('11:00'),
   };
   const tables = applyEdits(
-    apply(buildTables(), { week }),
+    applyReport(buildTables(), { week }),
     [deleteRow('weeklyLimits', ACCOUNT_ID)],
     NOW,
   );
 
-  expect(apply(tables, { week })).toBe(tables);
+  expect(applyReport(tables, { week })).toBe(tables);
 });
 
 test('a lower total never replaces a higher one', () => {
-  const tables = apply(buildTables(), { totals: [buildTotal(900)] });
+  const tables = applyReport(buildTables(), { totals: [buildTotal(900)] });
 
-  expect(apply(tables, { totals: [buildTotal(100)] })).toBe(tables);
+  expect(applyReport(tables, { totals: [buildTotal(100)] })).toBe(tables);
 });
 
 test('an archived total is not written again', () => {
   const totals = [buildTotal(900, '2026-06-01')];
-  const stored = apply(buildTables(), { totals });
+  const stored = applyReport(buildTables(), { totals });
   const tables = applyEdits(stored, archiveModelUsage(stored, NOW), NOW);
 
   expect(getWeekUsage(tables, ACCOUNT_ID, '2026-06-01')).toHaveLength(1);
-  expect(apply(tables, { totals })).toBe(tables);
+  expect(applyReport(tables, { totals })).toBe(tables);
 });
 
 test('a report for a deleted account is ignored', () => {
   const tables = buildTables();
 
-  expect(apply(tables, { accountId: 'deleted', totals: [buildTotal(1)] })).toBe(
-    tables,
-  );
+  expect(
+    applyReport(tables, { accountId: 'deleted', totals: [buildTotal(1)] }),
+  ).toBe(tables);
 });
 
 test('a report whose payload was changed after signing is ignored', () => {

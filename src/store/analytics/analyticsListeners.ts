@@ -6,14 +6,14 @@ import { selectIsPro } from '../pro/proSlice';
 import type { ListenerContext } from '../storeTypes';
 import { commitEdits } from '../tables/tableThunks';
 
-/** Archives old usage that a pull delivers, and keeps the burn alerts' times current. */
+/** Archives old usage as it arrives, and keeps the burn alerts' times current. */
 export function startAnalyticsListeners({
   dispatch,
   getState,
   services: { clock },
   startListening,
 }: ListenerContext): void {
-  // A sync pull can deliver years of old rows, which the next launch would have to load.
+  // A pull or a Mac's report can deliver years of old rows, which the next launch would have to load.
   startListening({
     predicate: (_action, state, previousState) =>
       state.storage.status === 'ready' &&

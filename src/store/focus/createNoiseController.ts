@@ -13,7 +13,7 @@ export const NOISE_SAMPLE_MS = 4 * SECOND_MS;
 type NoiseController = {
   isPlaying: () => boolean;
   /** Starts or stops the player to match the state. */
-  update: () => void;
+  updatePlayback: () => void;
   /** Plays the chosen noise for a few seconds, if no chain plays it already. */
   playSample: (options: { isReselected: boolean }) => void;
 };
@@ -58,7 +58,7 @@ export function createNoiseController({
     cancelSampleTimer = null;
   }
 
-  function update(): void {
+  function updatePlayback(): void {
     const isForeground = selectIsForeground(getState());
     if (!isForeground || isChainAudible()) {
       cancelSample();
@@ -73,7 +73,7 @@ export function createNoiseController({
 
   return {
     isPlaying,
-    update,
+    updatePlayback,
     playSample({ isReselected }) {
       if (isReselected) {
         // The player pauses by itself when headphones disconnect; a tap restarts it.
@@ -82,9 +82,9 @@ export function createNoiseController({
       cancelSample();
       cancelSampleTimer = clock.startTimer(NOISE_SAMPLE_MS, () => {
         cancelSample();
-        update();
+        updatePlayback();
       });
-      update();
+      updatePlayback();
     },
   };
 }

@@ -21,7 +21,7 @@ function startChainListeners(context: ListenerContext): void {
 
   function updateChain(): void {
     dispatch(reconcileChain());
-    noise.update();
+    noise.updatePlayback();
     const chain = selectRunningChain(getState());
     const transition = chain && getNextTransition(chain);
     // Playing audio keeps the app running in the background, where the timer must stop the noise.

@@ -1,5 +1,5 @@
 import type { TypedStartListening } from '@reduxjs/toolkit';
-import type { AppDispatch, RootState } from '../storeTypes';
+import type { AppDispatch, RootState } from './storeTypes';
 
 type StartListening = TypedStartListening<RootState, AppDispatch>;
 type ListenerOptions = { effect: (...parameters: unknown[]) => unknown };
@@ -15,7 +15,7 @@ export function trackEffects(startListening: StartListening): {
   const runningEffects = new Set<Promise<unknown>>();
 
   function startTrackedListener(options: ListenerOptions): unknown {
-    async function effect(...parameters: unknown[]): Promise<void> {
+    async function runTrackedEffect(...parameters: unknown[]): Promise<void> {
       const result = Promise.resolve(options.effect(...parameters));
       runningEffects.add(result);
       try {
@@ -24,7 +24,8 @@ export function trackEffects(startListening: StartListening): {
         runningEffects.delete(result);
       }
     }
-    return startListening({ ...options, effect } as never);
+    // The overloads of `startListening` cannot be forwarded with their types. Only `effect` changes.
+    return startListening({ ...options, effect: runTrackedEffect } as never);
   }
 
   return {
