@@ -158,6 +158,34 @@ describe('overlapping running windows', () => {
     expectRows([phone, ipad], 'usageWindows', [{ id: 'a', end }]);
   });
 
+  test('a running window replaces one that was saved from old text', async () => {
+    const { phone, ipad, editOffline } = await launchDevicePair(ONE_ACCOUNT);
+
+    await editOffline(async () => {
+      await phone.commit(
+        insertWindow('a', '23:00', 'exact', '11:00', { source: 'paste' }),
+      );
+      await ipad.commit(insertWindow('b', '16:30', 'start', '11:30'));
+    });
+
+    expectRows([phone, ipad], 'usageWindows', [{ id: 'b' }]);
+  });
+
+  test('a paste from a device whose clock is ahead is not taken for old text', async () => {
+    const { phone, ipad, editOffline } = await launchDevicePair(ONE_ACCOUNT);
+
+    await editOffline(async () => {
+      await phone.commit(
+        insertWindow('a', '17:01', 'exact', '12:01', { source: 'paste' }),
+      );
+      await ipad.commit(insertWindow('b', '16:30', 'start', '11:30'));
+    });
+
+    expect(ipad.getRows('usageWindows').map(row => row.end)).toContain(
+      parseTime('17:01'),
+    );
+  });
+
   test('the remaining window has the percent and samples of the other', async () => {
     const { phone, ipad, editOffline } = await launchDevicePair(ONE_ACCOUNT);
     const at = parseTime('11:30');

@@ -6,7 +6,7 @@ import {
   dropUntouchedAccount,
   ensureSingleDefaultAccount,
 } from './accountConflicts';
-import { mergeOverlappingWindows } from './windowConflicts';
+import { deleteStaleWindows, mergeOverlappingWindows } from './windowConflicts';
 
 /** Restores the rules that span several rows, which merging a pull into `localTables` can break. */
 export function resolveConflicts(
@@ -19,6 +19,7 @@ export function resolveConflicts(
     tables => dropUntouchedAccount(tables, defaultAccountName),
     tables => ensureSingleDefaultAccount(tables, defaultAccountName, now),
     tables => mergeOverlappingWindows(tables, localTables, now),
+    tables => deleteStaleWindows(tables, now),
     tables => deleteOrphanRows(tables),
   ];
   return steps.reduce(

@@ -89,3 +89,21 @@ function mergeWindows(
       .map(({ id }) => updateRow('burnSamples', id, { windowId: keptId })),
   ];
 }
+
+/** Deletes each window saved from old text whose account has a running window, which it would hide. */
+export function deleteStaleWindows(tables: Tables, now: number): Edit[] {
+  const unendedWindows = getLiveRows(tables.usageWindows).filter(
+    row => row.end > now,
+  );
+  const runningAccountIds = unendedWindows
+    .filter(row => !isStaleWindow(row, now))
+    .map(row => row.accountId);
+  // A fresh paste from a device whose clock is ahead also starts after `now`, but not after its `endSetAt`.
+  return unendedWindows
+    .filter(
+      row =>
+        isStaleWindow(row, Math.max(now, row.endSetAt)) &&
+        runningAccountIds.includes(row.accountId),
+    )
+    .map(row => deleteRow('usageWindows', row.id));
+}
