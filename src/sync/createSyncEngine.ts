@@ -43,6 +43,13 @@ const RETRIED_PROBLEMS: readonly (SyncProblem | null)[] = [
   'unavailable',
 ];
 
+/** Returns true if only `restartSync` ends `problem`. */
+export function isSyncPaused(
+  problem: SyncProblem | null,
+): problem is 'different_user' | 'cloud_deleted' {
+  return problem === 'different_user' || problem === 'cloud_deleted';
+}
+
 /** Doubles with each failure up to the maximum, and is scaled to between 50% and 100% by `random`. */
 function getRetryDelay(failureCount: number, random: number): number {
   const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);

@@ -6,6 +6,7 @@ import { getLiveRow } from '../../domain/tables/tables';
 import { formatAge } from '../../domain/time/formatTime';
 import { buildStatusLineSetting } from '../../domain/transcripts/statusLineSetting';
 import { t } from '../../i18n/i18n';
+import { isSyncPaused } from '../../sync/createSyncEngine';
 import type { DirectoryScan } from '../createDirectoryMonitor';
 import { getDirectoryName } from '../directories';
 import type { Directory } from '../openStorage';
@@ -72,11 +73,9 @@ function buildSyncStatusRows({
   now,
 }: PanelState): (PanelRow | false)[] {
   if (problem !== null) {
-    const isPaused =
-      problem === 'different_user' || problem === 'cloud_deleted';
     return [
       buildNote(t(`sync.problem.${problem}.title`), 'warning'),
-      isPaused &&
+      isSyncPaused(problem) &&
         buildRow('button', t('companion.sharing.restart'), {
           command: 'restartSharing',
         }),

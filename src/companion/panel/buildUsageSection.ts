@@ -1,5 +1,6 @@
 import { getBurnForecast } from '../../domain/burn/burnForecast';
 import { formatRate } from '../../domain/burn/formatRate';
+import { formatRunOut } from '../../domain/burn/formatRunOut';
 import { formatCost } from '../../domain/cost/formatCost';
 import { getWeekCost } from '../../domain/cost/weekCost';
 import { getSettings } from '../../domain/settings/settings';
@@ -14,6 +15,7 @@ import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
 import {
   getRunningWindow,
   getWindowState,
+  isEndApproximate,
   POSE_BY_WINDOW_STATE,
   type BatPose,
 } from '../../domain/usageWindow/windowState';
@@ -85,9 +87,9 @@ function buildUsageHero(
       ? buildHero(faceId, pose, t('companion.card.reading'), '')
       : buildHero(faceId, pose, t('home.idle.title'), t('companion.card.idle'));
   }
-  const { start, end, endBasis } = usageWindow;
+  const { start, end } = usageWindow;
   const caption = t(
-    endBasis === 'estimate'
+    isEndApproximate(usageWindow)
       ? 'companion.card.resetsAround'
       : 'companion.card.resetsAt',
     { time: formatClockTime(end, timeFormat) },
@@ -187,12 +189,7 @@ function buildBurnRow(
       caption: t('analytics.burn.lasts'),
     });
   }
-  const verdict = t(
-    forecast.exhaustsAt > now
-      ? 'analytics.burn.runsOut'
-      : 'analytics.burn.mayHaveRunOut',
-  );
-  const caption = `${verdict} ${formatClockTime(forecast.exhaustsAt, timeFormat)}`;
+  const caption = formatRunOut(forecast.exhaustsAt, now, timeFormat, t);
   return buildRow('value', label, { value, caption, tone: 'warning' });
 }
 

@@ -19,6 +19,14 @@ export function formatPct(pct: number): string {
   return `${Math.floor(pct * 10 + Number.EPSILON * 1000) / 10}%`;
 }
 
+/** Formats `pct` as "42%", or as "~42%" if it is estimated. */
+export function formatReadingPct(
+  pct: number,
+  isEstimated: boolean = false,
+): string {
+  return `${isEstimated ? '~' : ''}${formatPct(pct)}`;
+}
+
 export type PctInputResult = { ok: true; pct: number | null } | { ok: false };
 
 /** Parses a typed percent such as "42", "42,5" or " 42 % ". Empty `text` means unknown. */

@@ -88,3 +88,8 @@ export function getRunningWindow(
     ? usageWindow
     : null;
 }
+
+/** Returns true if the window's end was read in whole hours or inferred from transcripts. */
+export function isEndApproximate({ endBasis }: UsageWindow): boolean {
+  return endBasis === 'approximate' || endBasis === 'estimate';
+}

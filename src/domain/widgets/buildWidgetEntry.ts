@@ -3,6 +3,7 @@ import { DAY_MS } from '../time/durations';
 import type { UsageWindow } from '../usageWindow/usageWindowSchema';
 import {
   getWindowState,
+  isEndApproximate,
   isStaleWindow,
   POSE_BY_WINDOW_STATE,
   type BatPose,
@@ -62,22 +63,23 @@ function summarizeExhaustedWeek(
 }
 
 function summarizeRunningWindow(
-  { start, end, endBasis, sessionPct }: UsageWindow,
+  usageWindow: UsageWindow,
   pose: BatPose,
   t: TFunction,
 ): Summary {
+  const { start, end, sessionPct } = usageWindow;
   const status =
     sessionPct === 100
       ? t('glance.status.limitReached')
       : t(`home.pose.${pose}`);
-  const isEndApproximate =
-    endBasis === 'approximate' || endBasis === 'estimate';
   return {
     status,
     countdown: { start, end },
     headline: status,
     caption: buildTimeLabel(
-      t(`glance.caption.${isEndApproximate ? 'resetsAround' : 'resetsAt'}`),
+      t(
+        `glance.caption.${isEndApproximate(usageWindow) ? 'resetsAround' : 'resetsAt'}`,
+      ),
       end,
     ),
     startAction: null,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { buildStartLink } from '../links/links';
-import { formatPct, getUsageLevel } from '../usageWindow/percent';
+import { formatReadingPct, getUsageLevel } from '../usageWindow/percent';
 import type { BatPose } from '../usageWindow/windowState';
 import { getBatImageNames } from './batImageNames';
 import type { ActionLink, BatArtwork, TimedLabel } from './displaySchemas';
@@ -50,7 +50,7 @@ export function buildMeter(
   const value =
     pct === null
       ? t('glance.meter.unknown')
-      : `${isEstimated ? '~' : ''}${formatPct(pct)}`;
+      : formatReadingPct(pct, isEstimated);
   return {
     title,
     value,
