@@ -7,6 +7,8 @@ import { selectCurrentAccount } from '../../../src/store/accounts/accountSelecto
 import { storageRetryRequested } from '../../../src/store/storage/storageSlice';
 import { undoToastEdits } from '../../../src/store/tables/tableThunks';
 import {
+  discardCancelled,
+  sheetClosed,
   sheetOpened,
   tabSelected,
   unsavedChangesReported,
@@ -148,15 +150,48 @@ test('a link waits until unreadable storage has loaded', async () => {
   expect(getWindows(app)).toHaveLength(1);
 });
 
-test('a link to another tab asks before discarding typed text', async () => {
-  const app = await launchStore();
-  await app.dispatch(sheetOpened({ name: 'editWindow' }));
-  await app.dispatch(unsavedChangesReported(true));
+describe('while a form has unsaved changes', () => {
+  async function openLinkOverForm(link) {
+    const app = await launchStore();
+    await app.dispatch(sheetOpened({ name: 'editWindow' }));
+    await app.dispatch(unsavedChangesReported(true));
+    app.services.linkSource.open(link);
+    return app;
+  }
 
-  app.services.linkSource.open('batnap://queue');
+  test.each(['queue', 'paste', 'queue/add', 'start'])(
+    'the link %s asks before discarding them',
+    async path => {
+      const app = await openLinkOverForm(`batnap://${path}`);
 
-  expect(app.store.getState().ui).toMatchObject({
-    sheet: { request: { name: 'editWindow' } },
-    pendingExit: 'close',
+      expect(app.store.getState().ui).toMatchObject({
+        tab: 'Home',
+        sheet: { request: { name: 'editWindow' } },
+        pendingExit: 'close',
+      });
+    },
+  );
+
+  test('a link to the shown tab asks nothing', async () => {
+    const app = await openLinkOverForm('batnap://home');
+
+    expect(app.store.getState().ui.pendingExit).toBeNull();
+  });
+
+  test('discarding them opens the link', async () => {
+    const app = await openLinkOverForm('batnap://paste');
+
+    await app.dispatch(sheetClosed());
+
+    expect(app.store.getState().ui.sheet.request.name).toBe('pasteUsage');
+  });
+
+  test('keeping them drops the link', async () => {
+    const app = await openLinkOverForm('batnap://paste');
+    await app.dispatch(discardCancelled());
+
+    await app.dispatch(sheetClosed());
+
+    expect(app.store.getState().ui.sheet).toBeNull();
   });
 });

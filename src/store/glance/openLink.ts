@@ -5,21 +5,41 @@ import {
   selectUnlockedAccounts,
 } from '../accounts/accountSelectors';
 import { switchAccount } from '../accounts/accountThunks';
-import type { AppThunk } from '../storeTypes';
+import { type AppThunk, type RootState } from '../storeTypes';
 import { openTab } from '../ui/openTab';
 import {
-  sheetCloseRequested,
+  sheetClosed,
   sheetOpened,
   toastShown,
   type TabName,
 } from '../ui/uiSlice';
 import { startCurrentWindow } from '../usageWindow/windowThunks';
 
-/** A change of tab closes the open sheet, which asks first if it has unsaved changes. */
+/** Returns true if `link` leads to what is shown, so that opening it keeps the open sheet. */
+export function selectIsLinkShown(state: RootState, link: string): boolean {
+  const command = parseLink(link);
+  const { tab } = state.ui;
+  switch (command.name) {
+    case 'home':
+      return (
+        tab === 'Home' &&
+        (command.accountId === null ||
+          command.accountId === selectCurrentAccount(state).id)
+      );
+    case 'queue':
+      return tab === 'Queue';
+    case 'focus':
+      return tab === 'Focus';
+    default:
+      return false;
+  }
+}
+
+/** A sheet stays open only if its tab is already shown. */
 function showTab(name: TabName): AppThunk {
   return (dispatch, getState) => {
     if (getState().ui.tab !== name) {
-      dispatch(sheetCloseRequested());
+      dispatch(sheetClosed());
       dispatch(openTab(name));
     }
   };
