@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/widgets/batImageNames';
 import { COLORS, type ColorName } from '../../src/theme/colors';
 import { writeColorSet, writeContents, writePng } from './assetCatalog';
-import type { BatRenderer } from './renderBatSvg';
+import type { BatRenderer } from './loadBatRenderer';
 
 const CATALOG = 'ios/Shared/Artwork/Artwork.xcassets';
 const SOURCE_WIDTH = 960;

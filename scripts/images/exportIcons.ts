@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { writeContents, writePng } from './assetCatalog';
-import type { BatRenderer } from './renderBatSvg';
+import type { BatRenderer } from './loadBatRenderer';
 
 const ICON_SIZE = 1024;
 const PHONE_CATALOG = 'ios/Batnap/Images.xcassets';
