@@ -44,7 +44,7 @@ export async function renderApp(scenario, options) {
   };
 }
 
-export function press(name, role = 'button') {
+export function pressControl(name, role = 'button') {
   return runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 

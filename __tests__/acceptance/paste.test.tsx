@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../test/renderApp';
 import { PARSE_ERROR, STAND_IN_TEXT } from '../../test/usageTexts';
 
 test.each([
@@ -13,10 +13,10 @@ test.each([
   'check 3: at %s, the stand-in text gives 42 percent until 3:15 PM and 18 percent until Monday',
   async (time, saveLabel) => {
     await renderApp('fresh', { time });
-    await press('Paste usage');
+    await pressControl('Paste usage');
 
     await typeText('Usage text', STAND_IN_TEXT);
-    await press(saveLabel);
+    await pressControl(saveLabel);
 
     expect(
       screen.getByLabelText(/^This window, 42% used.*Pasted/),
@@ -31,10 +31,10 @@ test.each([
 test('check 4: pasting "hello" shows the parse error and saves nothing', async () => {
   const app = await renderApp('fresh');
   const { tables } = app.store.getState();
-  await press('Paste usage');
+  await pressControl('Paste usage');
 
   await typeText('Usage text', 'hello');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(PARSE_ERROR)).toBeOnTheScreen();
   expect(app.store.getState().tables).toBe(tables);

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getLiveRows } from '../../src/domain/tables/tables';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 test('check 7: a free user who taps a Pro face gets the paywall', async () => {
   await renderApp('fresh');
-  await press('Faces');
+  await pressControl('Faces');
 
-  await press('Luna, needs Pro', 'radio');
+  await pressControl('Luna, needs Pro', 'radio');
 
   expect(
     screen.getByRole('button', { name: 'Buy for $9.99' }),
@@ -15,12 +15,12 @@ test('check 7: a free user who taps a Pro face gets the paywall', async () => {
 
 test('check 11: deleting an account removes its windows and keeps the other account', async () => {
   const app = await renderApp('pro-two-accounts');
-  await press(/^Switch account/);
-  await press('Manage accounts');
-  await press('Work');
+  await pressControl(/^Switch account/);
+  await pressControl('Manage accounts');
+  await pressControl('Work');
 
-  await press('Delete account');
-  await press('Delete');
+  await pressControl('Delete account');
+  await pressControl('Delete');
 
   const { accounts, usageWindows } = app.store.getState().tables;
   expect(getLiveRows(accounts)).toMatchObject([{ name: 'Personal' }]);

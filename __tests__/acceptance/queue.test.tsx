@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { MIXED_KICKOFF_TEXT } from '../../test/queue';
-import { press, renderApp, typeText } from '../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../test/renderApp';
 
 test('check 6: composing copies the grouped text and the items show as sent', async () => {
   const app = await renderApp('queue-mixed');
-  await press('Queue', 'tab');
+  await pressControl('Queue', 'tab');
 
-  await press('Select all');
-  await press('Compose 3 ideas');
+  await pressControl('Select all');
+  await pressControl('Compose 3 ideas');
   expect(await app.services.clipboard.readText()).toBe(MIXED_KICKOFF_TEXT);
 
-  await press('Close');
-  await press('Sent');
+  await pressControl('Close');
+  await pressControl('Sent');
   expect(screen.getAllByRole('button', { name: 'Requeue' })).toHaveLength(3);
 });
 
@@ -21,14 +21,14 @@ test('check 10: offline, adding an idea and starting a window both succeed', asy
     return {};
   });
 
-  await press('Queue', 'tab');
-  await press('Add idea');
+  await pressControl('Queue', 'tab');
+  await pressControl('Add idea');
   await typeText('Idea', 'Fix login');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByRole('checkbox', { name: 'Fix login' })).toBeOnTheScreen();
 
-  await press('Home', 'tab');
-  await press('Start');
-  await press('Start window');
+  await pressControl('Home', 'tab');
+  await pressControl('Start');
+  await pressControl('Start window');
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/durations';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 test('check 1: starting a window shows 5:00:00 and a sleeping bat', async () => {
   await renderApp('fresh');
 
-  await press('Start');
-  await press('Start window');
+  await pressControl('Start');
+  await pressControl('Start window');
 
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Bat, Asleep')).toBeOnTheScreen();
@@ -27,7 +27,7 @@ test('check 2: the heads-up arrives, then the reset alert, and the bat wakes', a
 test('check 5: a second start is refused with the end time', async () => {
   await renderApp('started', { time: '10:00' });
 
-  await press('Start');
+  await pressControl('Start');
 
   expect(
     screen.getByText('A window is already running until 2:00 PM.'),

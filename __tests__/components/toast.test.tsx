@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { toastShown } from '../../src/store/ui/uiSlice';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 const MESSAGE = 'Idea deleted';
 
@@ -32,7 +32,7 @@ test('with VoiceOver, Undo is still there after 25 seconds', async () => {
 test('a tap on the message dismisses the toast', async () => {
   await showUndoToast();
 
-  await press(MESSAGE);
+  await pressControl(MESSAGE);
 
   expect(screen.queryByText(MESSAGE)).toBeNull();
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { sheetOpened } from '../../src/store/ui/uiSlice';
-import { press, renderApp, typeText } from '../../test/renderApp';
+import { pressControl, renderApp, typeText } from '../../test/renderApp';
 import { STAND_IN_TEXT } from '../../test/usageTexts';
 
 async function openPasteSheet(options) {
   const app = await renderApp('fresh', options);
-  await press('Paste usage');
+  await pressControl('Paste usage');
   return app;
 }
 
@@ -13,7 +13,7 @@ test('the clipboard is read only on a tap', async () => {
   const app = await renderApp('fresh');
   const readText = jest.spyOn(app.services.clipboard, 'readText');
 
-  await press('Paste usage');
+  await pressControl('Paste usage');
 
   expect(readText).not.toHaveBeenCalled();
 });
@@ -26,7 +26,7 @@ test.each([
   const app = await openPasteSheet();
   await app.services.clipboard.writeText(text);
 
-  await press('Read from clipboard');
+  await pressControl('Read from clipboard');
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
@@ -38,8 +38,8 @@ test('pasted text never reaches the store, storage or a log', async () => {
   await typeText('Usage text', 'SECRET without numbers');
   await app.services.clipboard.writeText(`SECRET\n${STAND_IN_TEXT}\nSECRET`);
 
-  await press('Read from clipboard');
-  await press('Save');
+  await pressControl('Read from clipboard');
+  await pressControl('Save');
 
   const recorded = JSON.stringify([setItem.mock.calls, app.store.getState()]);
   expect(JSON.stringify(setItem.mock.calls)).toContain('sessionPct');
@@ -51,7 +51,7 @@ test('"Save weekly only" stores no window from old text', async () => {
   const app = await openPasteSheet({ time: '18:00' });
   await typeText('Usage text', STAND_IN_TEXT);
 
-  await press('Save weekly only');
+  await pressControl('Save weekly only');
 
   expect(screen.getByText('No window running')).toBeOnTheScreen();
   expect(Object.values(app.store.getState().tables.weeklyLimits)).toMatchObject(
@@ -64,9 +64,9 @@ test('a percent without a reset asks for the time when no window runs', async ()
   await typeText('Usage text', '5-hour limit\n47%');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
-  await press('Set time');
+  await pressControl('Set time');
   await typeText('Resets at', '14:30');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('2:30:00')).toBeOnTheScreen();
 });

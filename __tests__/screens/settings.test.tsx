@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 
 test.each([/^Running-out warning, Pro/, /^Sync with iCloud, Pro/])(
   'the row %s opens the paywall for a free user',
   async name => {
     await renderApp('fresh');
-    await press('Settings', 'tab');
+    await pressControl('Settings', 'tab');
 
-    await press(name);
+    await pressControl(name);
 
     expect(screen.getByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
   },
@@ -15,9 +15,9 @@ test.each([/^Running-out warning, Pro/, /^Sync with iCloud, Pro/])(
 
 test('sync that was left on can be turned off without Pro', async () => {
   await renderApp('sync-without-pro');
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
 
-  await press('Sync with iCloud', 'switch');
+  await pressControl('Sync with iCloud', 'switch');
 
   expect(screen.queryByText(/^Paused until you restore Pro/)).toBeNull();
 });

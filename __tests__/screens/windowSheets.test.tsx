@@ -1,30 +1,35 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { press, renderApp, runAndFlush, typeText } from '../../test/renderApp';
+import {
+  pressControl,
+  renderApp,
+  runAndFlush,
+  typeText,
+} from '../../test/renderApp';
 
 test('an untouched picker starts the window at the instant of confirmation', async () => {
   const app = await renderApp('fresh');
-  await press('Start');
+  await pressControl('Start');
   await app.advanceClock(3 * MINUTE_MS);
 
-  await press('Start window');
+  await pressControl('Start window');
 
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
 });
 
 test('an earlier start time shortens the countdown', async () => {
   await renderApp('fresh', { time: '12:00' });
-  await press('Start');
+  await pressControl('Start');
 
   await typeText('Start time', '10:30');
-  await press('Start window');
+  await pressControl('Start window');
 
   expect(screen.getByText('3:30:00')).toBeOnTheScreen();
 });
 
 test('a start time later than now cannot be confirmed', async () => {
   await renderApp('fresh', { time: '12:00' });
-  await press('Start');
+  await pressControl('Start');
 
   await typeText('Start time', '12:30');
 
@@ -34,10 +39,10 @@ test('a start time later than now cannot be confirmed', async () => {
 
 test('Undo after a start returns to the empty state', async () => {
   await renderApp('fresh');
-  await press('Start');
-  await press('Start window');
+  await pressControl('Start');
+  await pressControl('Start window');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('No window running')).toBeOnTheScreen();
 });
@@ -52,10 +57,10 @@ test('a started window shows a dash instead of a percent', async () => {
 
 test('"I hit the limit" sets the window to 100%', async () => {
   await renderApp('started');
-  await press('Edit window');
+  await pressControl('Edit window');
 
-  await press('I hit the limit');
-  await press('Save');
+  await pressControl('I hit the limit');
+  await pressControl('Save');
 
   expect(screen.getByLabelText(/^This window, 100% used/)).toBeOnTheScreen();
 });
@@ -78,7 +83,7 @@ test('the permission banner opens the system settings', async () => {
   const app = await renderApp('notifications-denied');
   const openSystemSettings = jest.spyOn(app.services, 'openSystemSettings');
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -86,8 +91,8 @@ test('the permission banner opens the system settings', async () => {
 test('a failed write shows an inline error and keeps the window', async () => {
   await renderApp('storage-write-failing');
 
-  await press('Start');
-  await press('Start window');
+  await pressControl('Start');
+  await pressControl('Start window');
 
   expect(
     screen.getByText(/Couldn’t save your latest changes/),
@@ -97,30 +102,30 @@ test('a failed write shows an inline error and keeps the window', async () => {
 
 test('correcting the start in Edit moves the reset', async () => {
   await renderApp('started', { time: '12:00' });
-  await press('Edit window');
+  await pressControl('Edit window');
 
   await typeText('Started at', '10:30');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('3:30:00')).toBeOnTheScreen();
 });
 
 test('closing Edit after typing asks before it discards', async () => {
   await renderApp('started');
-  await press('Edit window');
+  await pressControl('Edit window');
   await typeText('Percent used', '55');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a preset moves the start back', async () => {
   await renderApp('fresh');
-  await press('Start');
+  await pressControl('Start');
 
-  await press('2h ago', 'radio');
-  await press('Start window');
+  await pressControl('2h ago', 'radio');
+  await pressControl('Start window');
 
   expect(screen.getByText('3:00:00')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 /** The account Work resets 48 minutes after the scenario starts. */
 async function renderAfter(minutes) {
@@ -17,7 +17,7 @@ test('Home names another account that is nearing its reset', async () => {
 test('Show switches to the account that has reset', async () => {
   await renderAfter(48);
 
-  await press('Show');
+  await pressControl('Show');
 
   expect(
     screen.getByLabelText('Switch account, Work selected'),

@@ -1,5 +1,5 @@
 import { recordRenders } from '../../../test/recordRenders';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 test('a countdown tick renders the countdown and nothing else', async () => {
   const app = await renderApp('active');
@@ -33,14 +33,14 @@ test('the tilt sensor stops in the background', async () => {
 test('the tilt sensor stops while another tab is shown', async () => {
   const app = await renderApp('active');
 
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
 
   expect(app.services.tiltSensor.getListenerCount()).toBe(0);
 });
 
 test('nothing renders each second while another tab is shown', async () => {
   const app = await renderApp('active');
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
 
   expect(await recordRenders(() => app.advanceClock(1000))).toEqual([]);
 });

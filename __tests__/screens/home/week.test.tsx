@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/durations';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 test('an exhausted week leads with when the assistant is available again', async () => {
   await renderApp('week-exhausted');
@@ -49,8 +49,8 @@ test('Start replaces a window saved from old text without a refusal', async () =
   await renderApp('window-old-paste');
   expect(screen.getByText('This paste may be old')).toBeOnTheScreen();
 
-  await press('Start');
-  await press('Start window');
+  await pressControl('Start');
+  await pressControl('Start window');
 
   expect(screen.getByText('5:00:00')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { recordRenders } from '../../../test/recordRenders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { selectQueuedItems } from '../../../src/store/queue/queueSelectors';
-import { press, renderApp, runAndFlush } from '../../../test/renderApp';
+import { pressControl, renderApp, runAndFlush } from '../../../test/renderApp';
 
 /** The shared components that a checkbox, a header or a button is made of. */
 const PRIMITIVE_PATTERN =
@@ -9,7 +9,7 @@ const PRIMITIVE_PATTERN =
 
 async function renderQueue(scenario) {
   const app = await renderApp(scenario);
-  await press('Queue', 'tab');
+  await pressControl('Queue', 'tab');
   return app;
 }
 
@@ -34,7 +34,9 @@ test('with 2,000 items only the first rows are mounted', async () => {
 test('with 2,000 items a tick renders its checkbox, its group header and the Compose button', async () => {
   await renderQueue('queue-2000');
 
-  const componentNames = await recordRenders(() => press('Idea 1', 'checkbox'));
+  const componentNames = await recordRenders(() =>
+    pressControl('Idea 1', 'checkbox'),
+  );
 
   expect(
     componentNames.filter(name => name && !PRIMITIVE_PATTERN.test(name)),

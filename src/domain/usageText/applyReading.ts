@@ -6,23 +6,19 @@ import { applySessionReading } from '../usageWindow/applySessionReading';
 import { applyWeeklyReading } from '../weeklyLimit/weekEdits';
 import type { ModelReading, ReadingOrigin, UsageReading } from './usageReading';
 
-export type ReadingOptions = ReadingOrigin & {
-  timeZone: string;
-  /** The device that took the reading. The default is this one. */
-  deviceId?: string;
-};
+export type ReadingOptions = ReadingOrigin & { timeZone: string };
 
 function applyModelReading(
   tables: Tables,
   { model, pct }: ModelReading,
-  { accountId, source, readAt, timeZone, deviceId }: ReadingOptions,
+  { accountId, source, readAt, timeZone }: ReadingOptions,
 ): Edit[] {
   const key = {
     accountId,
     model,
     source,
     weekStart: getWeekStart(readAt, timeZone),
-    deviceId: deviceId ?? getDeviceSettings(tables).deviceId,
+    deviceId: getDeviceSettings(tables).deviceId,
   };
   const id = getModelUsageId(key);
   const tokens = getLiveRow(tables.modelUsage, id)?.tokens ?? null;
