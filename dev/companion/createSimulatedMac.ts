@@ -7,7 +7,7 @@ import { createEmitter } from '../fakes/createEmitter';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createNodeTranscriptHost } from './createNodeTranscriptHost';
 
-export type SimulatedMac = Awaited<ReturnType<typeof createSimulatedMac>>;
+type SimulatedMac = Awaited<ReturnType<typeof createSimulatedMac>>;
 
 type SimulatedMacServices = Omit<FakeServices, 'syncStore'> &
   Pick<CompanionServices, 'syncStore'>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  formatPct,
+  formatReadingPct,
   getUsageLevel,
   type UsageLevel,
 } from '../domain/usageWindow/percent';
@@ -51,7 +51,7 @@ export function LimitMeter({
   const pctText =
     pct === null
       ? t('common.limit.unknown')
-      : `${isEstimated ? '~' : ''}${formatPct(pct)}`;
+      : formatReadingPct(pct, isEstimated);
   const spokenPct =
     pct === null
       ? t('common.limit.spokenUnknown')

@@ -12,7 +12,7 @@ function quoteShellArgument(text: string): string {
 }
 
 /** Returns the value for Claude Code's `statusLine.command` setting. */
-export function buildStatusLineCommand({
+function buildStatusLineCommand({
   recorderPath,
   directory,
   existingCommand,

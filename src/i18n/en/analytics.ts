@@ -121,5 +121,5 @@ export const analytics = {
       },
     },
   },
-  settings: { default: 'Default', changed: '{{count}} changed', pro: 'Pro' },
+  settings: { default: 'Default', changed: '{{count}} changed' },
 } as const;

@@ -11,7 +11,8 @@ export function BurnChart({ burn, now }: { burn: WindowBurn; now: number }) {
   const { t } = useTranslation();
   const timeFormat = useAppSelector(selectTimeFormat);
   const { forecast, series, usageWindow } = burn;
-  const formatTime = (instant: number) => formatClockTime(instant, timeFormat);
+  const formatTime = (instant: number): string =>
+    formatClockTime(instant, timeFormat);
   const first = series[0];
   const last = series[series.length - 1];
   // An edited reset can move the start past the first sample.

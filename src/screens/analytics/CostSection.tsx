@@ -19,7 +19,7 @@ import {
 } from '../../store/analytics/analyticsSelectors';
 import { openPricesSheet } from '../../store/analytics/priceThunks';
 import { selectTimeFormat } from '../../store/environment/environmentSlice';
-import { sheetOpened } from '../../store/ui/uiSlice';
+import { openPairing } from '../../store/pairing/pairingThunks';
 import { GUTTER } from '../../theme/layout';
 import { formatWeekRange, formatWeekStart } from './formatWeek';
 import { WeekCostTable } from './WeekCostTable';
@@ -44,10 +44,10 @@ export function CostSection() {
   ).length;
   const hasPercentRow = countedModels.length < week.models.length;
   const hasOnlyPercents = hasPercentRow && countedModels.length === 0;
-  const openPairing = () => dispatch(sheetOpened({ name: 'pairing' }));
+  const handlePair = (): void => dispatch(openPairing());
 
   if (firstWeekStart === null) {
-    return <NoCostsSection onSetUp={openPairing} />;
+    return <NoCostsSection onSetUp={handlePair} />;
   }
   return (
     <Section
@@ -84,7 +84,7 @@ export function CostSection() {
             label={t('analytics.cost.needsCompanion')}
             description={t('analytics.cost.needsCompanionDescription')}
             hasDisclosure
-            onPress={openPairing}
+            onPress={handlePair}
           />
         )}
         {weeks.some(({ totalCost }) => totalCost !== null) && (

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatClockTime } from '../../domain/time/formatTime';
 import { moment } from '../../domain/time/moment';
-import { formatPct } from '../../domain/usageWindow/percent';
+import { formatReadingPct } from '../../domain/usageWindow/percent';
 import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTimedSelector } from '../../hooks/useTimedSelector';
@@ -64,9 +64,7 @@ const HistoryRow = memo(function HistoryRowContent({
     .map(instant => formatClockTime(instant, timeFormat))
     .join(' – ');
   const pctText =
-    sessionPct === null
-      ? null
-      : `${isPctEstimated ? '~' : ''}${formatPct(sessionPct)}`;
+    sessionPct === null ? null : formatReadingPct(sessionPct, isPctEstimated);
   const limitText = sessionPct === 100 ? t('analytics.history.limitHit') : null;
   const spokenParts = [
     date,

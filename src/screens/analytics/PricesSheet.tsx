@@ -46,7 +46,7 @@ export function PricesSheet() {
     : parseNewPriceId(draft.idText, userPrices);
   const pricesResult = parsePriceTexts(draft.priceTexts);
 
-  const handleSave = () => {
+  const handleSave = (): void => {
     if (idResult.ok && pricesResult.ok) {
       dispatch(savePrices(idResult.priceId, pricesResult.prices));
       setDraft(null);
@@ -55,7 +55,7 @@ export function PricesSheet() {
     }
   };
 
-  const handleDelete = (priceId: string) => {
+  const handleDelete = (priceId: string): void => {
     dispatch(deleteUserPrice(priceId));
     setDraft(null);
   };

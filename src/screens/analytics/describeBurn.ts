@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getRunOutLabel } from '../../domain/burn/formatRunOut';
 import {
   formatClockTime,
   formatDuration,
@@ -24,7 +25,7 @@ export function describeBurn(
   { forecast, series, usageWindow }: WindowBurn,
   { now, timeFormat, t }: TextContext,
 ): BurnDescription | null {
-  const addBasis = (text: string, count: number) =>
+  const addBasis = (text: string, count: number): string =>
     `${text} · ${t('analytics.burn.basis', { count })}`;
   const resetLabel = t('analytics.burn.resetsAt', {
     time: formatClockTime(usageWindow.end, timeFormat),
@@ -68,10 +69,7 @@ export function describeBurn(
     case 'runs_out':
       return {
         rate: forecast.liveRate,
-        verdictLabel:
-          forecast.exhaustsAt > now
-            ? t('analytics.burn.runsOut')
-            : t('analytics.burn.mayHaveRunOut'),
+        verdictLabel: getRunOutLabel(forecast.exhaustsAt, now, t),
         verdict: formatClockTime(forecast.exhaustsAt, timeFormat),
         color: 'warning',
         caption: addBasis(

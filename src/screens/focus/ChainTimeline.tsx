@@ -33,7 +33,8 @@ export function ChainTimeline({
 }: ChainTimelineProps) {
   const { t } = useTranslation();
   const timeFormat = useAppSelector(selectTimeFormat);
-  const formatTime = (instant: number) => formatClockTime(instant, timeFormat);
+  const formatTime = (instant: number): string =>
+    formatClockTime(instant, timeFormat);
   const summary = [
     t('focus.timeline.summary', {
       time: formatTime(chain.end),

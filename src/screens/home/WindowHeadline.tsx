@@ -3,6 +3,7 @@ import { Countdown } from '../../components/Countdown';
 import { formatClockTime } from '../../domain/time/formatTime';
 import type { UsageWindow } from '../../domain/usageWindow/usageWindowSchema';
 import {
+  isEndApproximate,
   POSE_BY_WINDOW_STATE,
   type WindowState,
 } from '../../domain/usageWindow/windowState';
@@ -44,9 +45,8 @@ export function WindowHeadline({
       <NoWindowHeadline state={windowState === 'reset' ? 'reset' : 'idle'} />
     );
   }
-  const { end, endBasis, sessionPct } = usageWindow;
-  const precision =
-    endBasis === 'approximate' || endBasis === 'estimate' ? 'around' : 'at';
+  const { end, sessionPct } = usageWindow;
+  const precision = isEndApproximate(usageWindow) ? 'around' : 'at';
   const lead =
     sessionPct === 100
       ? t(`home.availableAgain.${precision}`)

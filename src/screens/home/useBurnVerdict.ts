@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatClockTime } from '../../domain/time/formatTime';
+import { formatRunOut } from '../../domain/burn/formatRunOut';
 import { useAppSelector } from '../../hooks/useStore';
 import { useNow, useTimedSelector } from '../../hooks/useTimedSelector';
 import { selectRunningBurn } from '../../store/analytics/analyticsSelectors';
@@ -20,9 +20,5 @@ export function useBurnVerdict(): string | null {
   if (forecast?.kind !== 'runs_out') {
     return null;
   }
-  const label =
-    forecast.exhaustsAt > now
-      ? t('analytics.burn.runsOut')
-      : t('analytics.burn.mayHaveRunOut');
-  return `${label} ${formatClockTime(forecast.exhaustsAt, timeFormat)}`;
+  return formatRunOut(forecast.exhaustsAt, now, timeFormat, t);
 }

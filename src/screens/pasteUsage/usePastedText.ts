@@ -42,7 +42,7 @@ export function usePastedText(initialText: string): PastedText {
   }
 
   const [state, setState] = useState(() => parseText(initialText));
-  const showError = (error: PasteError) =>
+  const showError = (error: PasteError): void =>
     setState(current => ({ ...current, error }));
 
   async function readClipboard(): Promise<void> {

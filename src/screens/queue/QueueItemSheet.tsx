@@ -32,13 +32,13 @@ export function QueueItemSheet(request: SheetProps<'queueItem'>) {
   const length = countCharacters(form.values.text);
 
   function handleSave(): void {
-    if (form.submit()) {
+    if (form.submitItem()) {
       dispatch(sheetClosed());
     }
   }
 
   function handleSaveAndAdd(): void {
-    if (form.submit()) {
+    if (form.submitItem()) {
       form.startNextItem();
       textInputRef.current?.focus();
     }

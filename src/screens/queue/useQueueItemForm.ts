@@ -32,7 +32,7 @@ export type QueueItemForm = {
   getFieldProps: (field: QueueFormField) => FieldProps;
   changeValues: (changes: Partial<QueueFormValues>) => void;
   /** Saves the item and returns true, or shows the errors and returns false. */
-  submit: () => boolean;
+  submitItem: () => boolean;
   /** Empties the text and keeps the project, for the next item. */
   startNextItem: () => void;
 };
@@ -74,7 +74,7 @@ export function useQueueItemForm(
     };
   }
 
-  function submit(): boolean {
+  function submitItem(): boolean {
     setWasSubmitted(true);
     if (result.ok) {
       dispatch(saveItem(source, result.content));
@@ -90,5 +90,12 @@ export function useQueueItemForm(
     setWasSubmitted(false);
   }
 
-  return { source, values, getFieldProps, changeValues, submit, startNextItem };
+  return {
+    source,
+    values,
+    getFieldProps,
+    changeValues,
+    submitItem,
+    startNextItem,
+  };
 }

@@ -18,7 +18,7 @@ export function PricesRow() {
     <ListRow
       icon="pricetags-outline"
       label={t('analytics.prices.title')}
-      value={isPro ? status : t('analytics.settings.pro')}
+      value={isPro ? status : t('pro.badge')}
       hasDisclosure
       onPress={() => dispatch(openPricesSheet())}
     />

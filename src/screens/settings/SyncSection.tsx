@@ -15,6 +15,7 @@ import {
   syncRestartRequested,
 } from '../../store/sync/syncSlice';
 import { setSyncOn } from '../../store/sync/syncThunks';
+import { isSyncPaused } from '../../sync/createSyncEngine';
 import { DeleteCloudDataRow } from './DeleteCloudDataRow';
 import { ProSwitchRow } from './ProSwitchRow';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -27,7 +28,7 @@ export function SyncSection() {
   const isEnabled = useAppSelector(selectIsSyncEnabled);
   const problem = useAppSelector(state => state.sync.problem);
   const { userId } = useAppSelector(selectSyncState);
-  const isPaused = problem === 'different_user' || problem === 'cloud_deleted';
+  const isPaused = isSyncPaused(problem);
   // Without Pro, sync that was left on can still be turned off.
   const ToggleRow = isPro || isOn ? SwitchRow : ProSwitchRow;
 
