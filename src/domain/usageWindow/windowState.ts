@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { getLiveRows, type Table } from '../tables/tables';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { UsageWindow } from './usageWindowSchema';
@@ -50,16 +51,28 @@ export function getAccountWindows(
   );
 }
 
+// Selectors ask for the latest window every second.
+const getLatestWindowsByAccountId = memoizeByIdentity(
+  (usageWindows: Table<UsageWindow>) => {
+    const latestWindows = new Map<string, UsageWindow>();
+    for (const usageWindow of getLiveRows(usageWindows)) {
+      if (
+        usageWindow.end >
+        (latestWindows.get(usageWindow.accountId)?.end ?? -Infinity)
+      ) {
+        latestWindows.set(usageWindow.accountId, usageWindow);
+      }
+    }
+    return latestWindows;
+  },
+);
+
 /** Returns the account's window that ends last, or null if it has none. */
 export function getLatestWindow(
   usageWindows: Table<UsageWindow>,
   accountId: string,
 ): UsageWindow | null {
-  return getAccountWindows(usageWindows, accountId).reduce<UsageWindow | null>(
-    (latest, usageWindow) =>
-      latest === null || usageWindow.end > latest.end ? usageWindow : latest,
-    null,
-  );
+  return getLatestWindowsByAccountId(usageWindows).get(accountId) ?? null;
 }
 
 /** Returns true for a window saved from old usage text, while its start is in the future. */
