@@ -3,6 +3,7 @@ import { installLayoutMeasurement } from './installLayoutMeasurement';
 
 export function applyBrowserWorkarounds(): void {
   installLayoutMeasurement();
+
   // react-native-web lacks this method, and the sheet's text input calls it on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
@@ -20,4 +21,15 @@ export function applyBrowserWorkarounds(): void {
   HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
     focus.call(this, { ...options, preventScroll: true });
   };
+
+  // Revealing a text selection scrolls that container too, which a phone cannot do.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof Element && target.querySelector('[role=dialog]')) {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
 }

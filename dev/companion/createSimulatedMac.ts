@@ -7,8 +7,6 @@ import { createEmitter } from '../fakes/createEmitter';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createNodeTranscriptHost } from './createNodeTranscriptHost';
 
-type SimulatedMac = Awaited<ReturnType<typeof createSimulatedMac>>;
-
 type SimulatedMacServices = Omit<FakeServices, 'syncStore'> &
   Pick<CompanionServices, 'syncStore'>;
 
